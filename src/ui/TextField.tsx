@@ -1,0 +1,99 @@
+import React, {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import type {TextInputProps} from 'react-native';
+import {useTheme} from '../design/theme';
+import {maxFontScales, radius, space} from '../design/tokens';
+import {AppText} from './AppText';
+import {ErrorText} from './ErrorText';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Secondary text at the end of the label's line. */
+  detail?: string;
+  error?: string | null;
+  /** Controls before and after the input, on its line. */
+  leading?: React.ReactNode;
+  trailing?: React.ReactNode;
+  ref?: React.Ref<TextInput>;
+}
+
+/** A text input with its label above it and its error below it. */
+export function TextField({
+  label,
+  detail,
+  error = null,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): React.JSX.Element {
+  const {colors, typography, controlHeight, isDark, isExtension} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.action : colors.fill;
+  const themedStyle = {
+    minHeight: controlHeight,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.heading.fontSize,
+    color: colors.text,
+    backgroundColor: colors.fill,
+    borderColor: error === null ? validBorderColor : colors.danger,
+  };
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labels}>
+        <AppText variant="control" color="textSecondary">
+          {label}
+        </AppText>
+        {detail !== undefined && <AppText variant="control">{detail}</AppText>}
+      </View>
+      <View style={styles.inputLine}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== null}
+          allowFontScaling={!isExtension}
+          maxFontSizeMultiplier={maxFontScales.text}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecondary}
+          disableFullscreenUI
+          returnKeyType="done"
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, themedStyle, style]}
+        />
+        {trailing}
+      </View>
+      {error !== null && <ErrorText message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  labels: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  inputLine: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
