@@ -1,0 +1,6 @@
+/** Precedes the commands that load gatefold.wasm. */
+
+import {runCli} from '../runCli';
+import {buildModuleIfStale} from './buildModule';
+
+runCli(buildModuleIfStale);
