@@ -1,0 +1,18 @@
+#pragma once
+
+#include <GatefoldSpecsJSI.h>
+
+#include <memory>
+
+namespace facebook::react {
+
+// Implements src/specs/NativeEngine.ts for iOS and Android.
+class NativeEngineModule : public NativeEngineCxxSpec<NativeEngineModule> {
+ public:
+  explicit NativeEngineModule(std::shared_ptr<CallInvoker> jsInvoker);
+
+  // Throws a JavaScript error if `instanceId` is not registered.
+  jsi::Object createBinding(jsi::Runtime& runtime, double instanceId);
+};
+
+}  // namespace facebook::react
