@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import React from 'react';
+import React, {useCallback, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -16,19 +16,19 @@ import type {ButtonProps} from './Button';
 import {IconButton} from './IconButton';
 import {KeyboardAvoider} from './KeyboardAvoider';
 import {Overlay} from './Overlay';
-import {useRootSize} from './RootSize';
+import type {OverlayControl} from './Overlay';
+import {useIsShortWindow} from './RootSize';
+import {ScrollViewport} from './ScrollIntoView';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const DRAG_THRESHOLD = 10;
 const CLOSE_DISTANCE = 72;
-/** In a window this short and wide, the actions share the title's line. */
-const STRIP_WINDOW = {maxHeight: 440, minWidth: 540};
 
-interface BottomSheetProps {
-  isVisible: boolean;
+interface BottomSheetProps extends OverlayControl {
   title: string;
-  onClose: () => void;
-  /** Buttons that stay visible while the content scrolls. */
+  /** An explanation above the content. */
+  description?: string;
+  /** Buttons that stay visible while the content scrolls: below it, or beside the title in a short window. */
   actions?: readonly ButtonProps[];
   /** Mounted only while the sheet is shown, so its state resets on each opening. */
   children: React.ReactNode;
@@ -53,18 +53,20 @@ export function BottomSheet({
 
 function SheetPanel({
   title,
+  description,
   onClose,
   actions = [],
   children,
 }: Omit<BottomSheetProps, 'isVisible'>): React.JSX.Element {
-  const {colors, isExtension} = useTheme();
-  const {width, height} = useRootSize();
+  const {colors} = useTheme();
+  const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isStrip =
-    height <= STRIP_WINDOW.maxHeight && width >= STRIP_WINDOW.minWidth;
-  // An extension cannot measure the keyboard, so the sheet moves as far from it as possible.
-  const isAtTop = isExtension && isKeyboardVisible;
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollToOffset = useCallback(
+    (y: number) => scrollRef.current?.scrollTo({y}),
+    [],
+  );
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
@@ -85,7 +87,7 @@ function SheetPanel({
     <Button
       key={action.label}
       {...action}
-      style={!isStrip && styles.footerButton}
+      style={!isShortWindow && styles.footerButton}
     />
   ));
   const panelStyle = {
@@ -94,20 +96,14 @@ function SheetPanel({
   };
 
   return (
-    <View
-      style={[
-        styles.container,
-        isAtTop && styles.topContainer,
-        {paddingTop: insets.top + space.sm},
-      ]}>
+    <View style={[styles.container, {paddingTop: insets.top + space.sm}]}>
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
         style={[
           styles.panel,
-          isStrip && styles.stripPanel,
-          isAtTop && styles.topPanel,
+          isShortWindow && styles.widePanel,
           panelStyle,
           dragStyle,
         ]}>
@@ -123,18 +119,28 @@ function SheetPanel({
                 style={styles.title}>
                 {title}
               </AppText>
-              {isStrip && buttons}
+              {isShortWindow && buttons}
               <IconButton label="Close" icon={X} onPress={onClose} />
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="always"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {!isStrip && buttons.length > 0 && (
+        <ScrollViewport scrollToOffset={scrollToOffset} style={styles.viewport}>
+          {onScroll => (
+            <ScrollView
+              ref={scrollRef}
+              onScroll={onScroll}
+              scrollEventThrottle={16}
+              keyboardShouldPersistTaps="always"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}>
+              {description !== undefined && (
+                <AppText color="textSecondary">{description}</AppText>
+              )}
+              {children}
+            </ScrollView>
+          )}
+        </ScrollViewport>
+        {!isShortWindow && buttons.length > 0 && (
           <View style={styles.footer}>{buttons}</View>
         )}
       </Animated.View>
@@ -149,7 +155,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  topContainer: {justifyContent: 'flex-start'},
   panel: {
     width: '100%',
     maxWidth: 480,
@@ -158,8 +163,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     boxShadow: shadows.floating,
   },
-  stripPanel: {maxWidth: 640},
-  topPanel: {borderRadius: radius.sheet},
+  widePanel: {maxWidth: 640},
   grabber: {
     alignSelf: 'center',
     width: 36,
@@ -175,6 +179,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   title: {flex: 1},
+  viewport: {flexShrink: 1},
   content: {
     gap: space.lg,
     paddingHorizontal: space.xl,

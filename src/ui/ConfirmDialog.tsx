@@ -4,12 +4,15 @@ import {radius, shadows, space} from '../design/tokens';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
+import {ErrorText} from './ErrorText';
 import {Overlay} from './Overlay';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
   title: string;
   message: string;
+  /** The reason why the confirmed action failed. */
+  error?: string | null;
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
@@ -20,6 +23,7 @@ export function ConfirmDialog({
   isVisible,
   title,
   message,
+  error = null,
   confirmLabel,
   onConfirm,
   onCancel,
@@ -42,6 +46,7 @@ export function ConfirmDialog({
               {message}
             </AppText>
           </ScrollView>
+          {error !== null && <ErrorText message={error} />}
           <View style={styles.actions}>
             <Button label="Cancel" onPress={onCancel} style={styles.action} />
             <Button

@@ -6,9 +6,15 @@ import {radius, sizes} from '../design/tokens';
 import {Touchable} from './Touchable';
 import type {TouchableProps} from './Touchable';
 
+const VARIANT_COLORS = {
+  primary: {icon: 'onAction', background: 'action'},
+  filled: {icon: 'text', background: 'control'},
+  plain: {icon: 'textSecondary', background: null},
+} as const;
+
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
-  variant?: 'filled' | 'plain';
+  variant?: keyof typeof VARIANT_COLORS;
 }
 
 /** A round button that shows only an icon. */
@@ -19,20 +25,17 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): React.JSX.Element {
   const {colors, controlHeight} = useTheme();
-  const isFilled = variant === 'filled';
+  const {icon, background} = VARIANT_COLORS[variant];
   return (
     <Touchable
       {...touchableProps}
       style={[
         styles.button,
         {width: controlHeight, height: controlHeight},
-        isFilled && {backgroundColor: colors.control},
+        background && {backgroundColor: colors[background]},
         style,
       ]}>
-      <Icon
-        size={sizes.icon}
-        color={isFilled ? colors.text : colors.textSecondary}
-      />
+      <Icon size={sizes.icon} color={colors[icon]} />
     </Touchable>
   );
 }

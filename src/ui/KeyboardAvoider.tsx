@@ -4,7 +4,8 @@ import {useTheme} from '../design/theme';
 
 /**
  * Fills its parent, less the part under the keyboard. It is disabled in an
- * extension, where the empty keyboard frame would collapse it to zero height.
+ * extension, where the empty keyboard frame would collapse it to zero height;
+ * the extension's view controller shrinks the root view instead.
  */
 export function KeyboardAvoider({
   children,

@@ -11,10 +11,13 @@ import {useOverlayRegistration} from './Screen';
 const ENTER_DURATION_MS = 220;
 const EXIT_DURATION_MS = 160;
 
-interface OverlayProps {
+export interface OverlayControl {
   isVisible: boolean;
   /** Called on a backdrop tap, Android back, Escape and VoiceOver's escape gesture. */
   onClose: () => void;
+}
+
+interface OverlayProps extends OverlayControl {
   transition: 'rise' | 'fade';
   children: React.ReactNode;
 }

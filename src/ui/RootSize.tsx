@@ -2,6 +2,8 @@ import React, {createContext, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {LayoutChangeEvent} from 'react-native';
 
+const SHORT_WINDOW = {maxHeight: 440, minWidth: 540};
+
 export interface RootSize {
   width: number;
   height: number;
@@ -32,6 +34,12 @@ export function RootSizeProvider({
 
 export function useRootSize(): RootSize {
   return useContext(RootSizeContext);
+}
+
+/** True for a phone in landscape and for a plugin strip. */
+export function useIsShortWindow(): boolean {
+  const {width, height} = useRootSize();
+  return height <= SHORT_WINDOW.maxHeight && width >= SHORT_WINDOW.minWidth;
 }
 
 const styles = StyleSheet.create({

@@ -12,18 +12,29 @@ export function Divider(): React.JSX.Element {
 }
 
 /** Separates its direct children with dividers. */
-export function RowGroup({
+export function DividedRows({
   children,
 }: React.PropsWithChildren): React.JSX.Element {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card>
+    <>
       {rows.map((row, index) => (
         <React.Fragment key={row.key}>
           {index > 0 && <Divider />}
           {row}
         </React.Fragment>
       ))}
+    </>
+  );
+}
+
+/** A card of rows. */
+export function RowGroup({
+  children,
+}: React.PropsWithChildren): React.JSX.Element {
+  return (
+    <Card>
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }
@@ -35,7 +46,7 @@ export function SectionTitle({title}: {title: string}): React.JSX.Element {
       aria-level={2}
       variant="sectionLabel"
       color="textSecondary"
-      style={styles.title}>
+      style={styles.text}>
       {title}
     </AppText>
   );
@@ -55,14 +66,11 @@ export function Section({
   children,
 }: SectionProps): React.JSX.Element {
   return (
-    <View>
+    <View style={styles.section}>
       <SectionTitle title={title} />
       <RowGroup>{children}</RowGroup>
       {footnote !== undefined && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          style={styles.footnote}>
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
           {footnote}
         </AppText>
       )}
@@ -72,6 +80,6 @@ export function Section({
 
 const styles = StyleSheet.create({
   divider: {height: StyleSheet.hairlineWidth, marginHorizontal: space.lg},
-  title: {marginBottom: space.sm, marginHorizontal: space.xs},
-  footnote: {marginTop: space.sm, marginHorizontal: space.xs},
+  section: {gap: space.sm},
+  text: {marginHorizontal: space.xs},
 });

@@ -85,7 +85,9 @@ export function Slider({
         style={[styles.slider, style]}>
         <View style={[styles.track, {backgroundColor: colors.track}]}>
           <View style={[styles.fill, fillStyle]} />
-          <View style={[styles.thumb, thumbStyle]} />
+          <View style={styles.thumbRange}>
+            <View style={[styles.thumb, thumbStyle]} />
+          </View>
         </View>
       </View>
     </GestureDetector>
@@ -96,7 +98,6 @@ const styles = StyleSheet.create({
   slider: {
     height: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: THUMB_SIZE / 2,
     cursor: 'pointer',
   },
   track: {
@@ -105,6 +106,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   fill: {position: 'absolute', height: TRACK_HEIGHT, borderRadius: radius.pill},
+  thumbRange: {marginHorizontal: THUMB_SIZE / 2},
   thumb: {
     position: 'absolute',
     top: (TRACK_HEIGHT - THUMB_SIZE) / 2,

@@ -21,6 +21,8 @@ export interface TouchableProps {
   /** The state of a button that discloses other content. */
   isExpanded?: boolean;
   isDisabled?: boolean;
+  /** Calls `onPress` on touch-down instead of on release, for timing-critical controls. */
+  isImmediate?: boolean;
   /** Read by a screen reader after the name. */
   hint?: string;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export function Touchable({
   isOn,
   isExpanded,
   isDisabled = false,
+  isImmediate = false,
   hint,
   style,
   testID,
@@ -48,17 +51,27 @@ export function Touchable({
   const [isPressed, setIsPressed] = useState(false);
   const isButton = role === 'button';
 
+  function handleTap(pointerType: PointerType): void {
+    const isFollowedByClick = isButton && pointerType === PointerType.KEY;
+    if (!isFollowedByClick) {
+      onPress();
+    }
+  }
+
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .enabled(!isDisabled)
     .maxDistance(MAX_PRESS_DISTANCE)
     .maxDuration(MAX_PRESS_DURATION_MS)
-    .onBegin(() => setIsPressed(true))
+    .onBegin(event => {
+      setIsPressed(true);
+      if (isImmediate) {
+        handleTap(event.pointerType);
+      }
+    })
     .onEnd((event, isSuccess) => {
-      const isFollowedByClick =
-        isButton && event.pointerType === PointerType.KEY;
-      if (isSuccess && !isFollowedByClick) {
-        onPress();
+      if (isSuccess && !isImmediate) {
+        handleTap(event.pointerType);
       }
     })
     .onFinalize(() => setIsPressed(false));
