@@ -15,6 +15,7 @@ export interface InputState extends AudioInputState {
   selectDemoLoop(): Promise<void>;
   applyDeviceState(deviceState: AudioInputState): void;
   refreshDeviceState(): Promise<void>;
+  openSystemSettings(): void;
 }
 
 export type InputStore = StoreApi<InputState>;
@@ -64,6 +65,10 @@ export function createInputStore(
 
     async refreshDeviceState(): Promise<void> {
       get().applyDeviceState(await audioInput.readState());
+    },
+
+    openSystemSettings(): void {
+      audioInput.openSystemSettings();
     },
   }));
 }

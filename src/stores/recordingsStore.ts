@@ -54,6 +54,7 @@ export function createRecordingsStore(
       if (selectionId === latestSelectionId) {
         engine.loadRecording(recording);
         select();
+        await library.acknowledgeConflict(id);
       }
     }
 

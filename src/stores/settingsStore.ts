@@ -1,6 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {EffectEngine} from '../services/engine/effectEngine';
-import type {SettingsStorage} from '../services/settingsStorage';
+import type {Services} from '../services/services';
 import {
   DEFAULT_EFFECT_SETTINGS,
   DEFAULT_MIDI_SETTINGS,
@@ -12,7 +11,10 @@ import {
 /** A mirror of the engine's settings. The engine owns them. */
 export interface SettingsState extends InstanceSettings {
   isLoaded: boolean;
-  /** Seeds a pristine engine from storage, then reads the engine's settings. */
+  /**
+   * Sends the stored settings to the engine, then reads the engine's. A plugin
+   * seeds only a pristine engine, so opening its window never changes the sound.
+   */
   loadSettings(): Promise<void>;
   refreshSettings(): Promise<void>;
   updateEffect(changes: Partial<EffectSettings>): void;
@@ -26,10 +28,11 @@ function reuseIfEqual<Group>(current: Group, next: Group): Group {
   return JSON.stringify(current) === JSON.stringify(next) ? current : next;
 }
 
-export function createSettingsStore(
-  engine: EffectEngine,
-  storage: SettingsStorage,
-): SettingsStore {
+export function createSettingsStore({
+  engine,
+  settingsStorage,
+  standalone,
+}: Services): SettingsStore {
   let latestReadId = 0;
 
   return createStore<SettingsState>((set, get) => ({
@@ -38,8 +41,8 @@ export function createSettingsStore(
     isLoaded: false,
 
     async loadSettings(): Promise<void> {
-      const storedSettings = await storage.loadSettings();
-      if (await engine.isPristine()) {
+      const storedSettings = await settingsStorage.loadSettings();
+      if (standalone !== null || (await engine.isPristine())) {
         engine.updateEffectSettings(storedSettings.effect);
         engine.updateMidiSettings(storedSettings.midi);
       }

@@ -1,0 +1,49 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {useSettings} from '../../hooks/useStores';
+import {SegmentedPills} from '../../ui/SegmentedPills';
+
+const FX_MODE_OPTIONS = [
+  {value: 'roll', label: 'Roll'},
+  {value: 'gate', label: 'Trance Gate'},
+] as const;
+
+const BEAT_MODE_OPTIONS = [
+  {value: 'beat', label: 'Beat'},
+  {value: 'freeHz', label: 'Free Hz'},
+] as const;
+
+/** Roll or Trance Gate, and Beat or Free Hz. Both groups grow to fill their row. */
+export function ModeToggles({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): React.JSX.Element {
+  const fxMode = useSettings(state => state.effect.fxMode);
+  const beatMode = useSettings(state => state.effect.beatMode);
+  const updateEffect = useSettings(state => state.updateEffect);
+  return (
+    <>
+      <SegmentedPills
+        label="Effect"
+        options={FX_MODE_OPTIONS}
+        value={fxMode}
+        onChange={value => updateEffect({fxMode: value})}
+        isCompact={isCompact}
+        style={styles.group}
+      />
+      <SegmentedPills
+        label="Timing"
+        options={BEAT_MODE_OPTIONS}
+        value={beatMode}
+        onChange={value => updateEffect({beatMode: value})}
+        isCompact={isCompact}
+        style={styles.group}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {flexGrow: 2, flexShrink: 1},
+});
