@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {RecordingThumbnail} from '../../components/RecordingThumbnail';
 import {useTheme} from '../../design/theme';
 import {radius, space} from '../../design/tokens';
+import {useAccentColor} from '../../hooks/useAccentColor';
 import {useRecordings, useSettings} from '../../hooks/useStores';
 import type {ListedRecording} from '../../stores/recordingList';
 import {AppText} from '../../ui/AppText';
@@ -20,6 +21,7 @@ export function RecordingOption({
 }): React.JSX.Element {
   const {id, name} = recording;
   const {colors} = useTheme();
+  const accentColor = useAccentColor();
   const isSelected = useSettings(
     state => state.effect.selectedRecordingId === id,
   );
@@ -40,7 +42,10 @@ export function RecordingOption({
       onPress={() => selectRecording(id).catch(showError)}
       style={styles.option}>
       <View>
-        <RecordingThumbnail points={recording.previewPoints} />
+        <RecordingThumbnail
+          points={recording.previewPoints}
+          color={accentColor}
+        />
         {(isSelected || isPlaying) && (
           <View style={[styles.marker, markerColors]}>
             {isPlaying ? (

@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
+import {formatBarCount} from '../../components/recordingText';
 import type {ListedRecording} from '../../stores/recordingList';
-import {BEATS_PER_RECORDING_BAR} from '../../types/recording';
 
 export function formatPercentage(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
@@ -19,8 +19,7 @@ export function formatLengthAndDate({
   lengthBeats,
   createdAt,
 }: ListedRecording): string {
-  const barCount = lengthBeats / BEATS_PER_RECORDING_BAR;
-  const length = barCount === 1 ? '1 bar' : `${barCount} bars`;
+  const length = formatBarCount(lengthBeats);
   return createdAt === null
     ? length
     : `${length} · ${format(createdAt, 'd MMM y')}`;
