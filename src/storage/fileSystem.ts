@@ -36,3 +36,8 @@ export interface FileSystem {
   /** Removes a file, or a directory with its contents. Rejects if it does not exist. */
   removeEntry(path: string): Promise<void>;
 }
+
+/** Changes when the file's content does. */
+export function getFingerprint(file: DirectoryEntry): string {
+  return `${file.sizeBytes}@${file.modifiedAtMs}`;
+}
