@@ -30,7 +30,10 @@ export interface LibraryState {
  */
 export interface RecordingLibrary {
   readonly state: ObservableState<LibraryState>;
-  /** Reads the directory. The entry point calls it once; the app calls it to retry. */
+  /**
+   * Reads the directory. Never rejects: a failure sets `loadError`, and the app
+   * calls it again to retry.
+   */
   loadRecordings(): Promise<void>;
   readRecording(id: string): Promise<Recording>;
   /**
@@ -46,4 +49,6 @@ export interface RecordingLibrary {
   assignMidi(id: string, assignment: MidiAssignment | null): Promise<void>;
   /** Deletes a recording or a draft. */
   deleteRecording(id: string): Promise<void>;
+  /** Clears the "conflict" badge, if `id` has it. The app calls it on selection. */
+  acknowledgeConflict(id: string): Promise<void>;
 }

@@ -27,6 +27,8 @@ export interface CloudEntry {
   sizeBytes: number;
   /** False while the provider has not yet sent this device's write to its server. */
   isUploaded: boolean;
+  /** Why the provider could not send a write that it had accepted. */
+  uploadErrorCode?: CloudErrorCode;
   /** False while the provider is still fetching the current content to this device. */
   isDownloaded: boolean;
 }

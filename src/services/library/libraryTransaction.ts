@@ -1,0 +1,143 @@
+import type {FileChanges} from '../../storage/journal';
+import {
+  getRecordingFileName,
+  readRecordingFile,
+  serializeRecording,
+} from '../../storage/recordingFile';
+import type {StorageContext} from '../../storage/storageContext';
+import {
+  getSyncRecordFileName,
+  serializeSyncRecord,
+  type SyncRecord,
+} from '../../storage/syncRecordFile';
+import type {Recording} from '../../types/recording';
+import {createIndexEntry, isAssigned, type IndexEntry} from './indexEntry';
+import {LIBRARY_MESSAGES, LibraryError} from './libraryError';
+import type {RecordingIndex} from './recordingIndex';
+import {computeVersionId, revokeAssignment} from './recordingVersion';
+
+const MAX_SUPERSEDED_VERSION_COUNT = 32;
+
+/** Collects changes to the recordings directory, which are committed together. */
+export class LibraryTransaction {
+  /** The state before this transaction. */
+  readonly index: RecordingIndex;
+  /** By file name in the recordings directory. */
+  readonly changedFiles: FileChanges = new Map();
+  readonly changedEntries = new Map<string, IndexEntry | null>();
+  readonly changedSyncRecords = new Map<string, SyncRecord | null>();
+  private readonly context: StorageContext;
+
+  constructor(context: StorageContext, index: RecordingIndex) {
+    this.context = context;
+    this.index = index;
+  }
+
+  /** Reads the stored file. Rejects if it is unreadable, so it is never replaced. */
+  readRecording(id: string): Promise<Recording | null> {
+    return readRecordingFile(this.context, id);
+  }
+
+  async readLiveRecording(id: string): Promise<Recording> {
+    const recording = await this.readRecording(id);
+    if (!recording || recording.deleted) {
+      throw new LibraryError(LIBRARY_MESSAGES.notFound);
+    }
+    return recording;
+  }
+
+  writeRecording(recording: Recording): void {
+    const {id} = recording;
+    this.changedFiles.set(
+      getRecordingFileName(id),
+      serializeRecording(recording),
+    );
+    this.changedEntries.set(id, createIndexEntry(recording));
+  }
+
+  removeRecording(id: string): void {
+    this.changedFiles.set(getRecordingFileName(id), null);
+    this.changedEntries.set(id, null);
+  }
+
+  replaceRecording(previous: Recording, next: Recording): void {
+    this.markSuperseded(previous);
+    this.writeRecording(next);
+  }
+
+  /** Records that `recording` is no conflict if it appears in the cloud later. */
+  markSuperseded(recording: Recording): void {
+    const record = this.getSyncRecord(recording.id);
+    if (!record) {
+      return;
+    }
+    const versionIds = new Set(record.supersededVersionIds);
+    versionIds.add(computeVersionId(recording));
+    if (recording.midiNote !== null) {
+      // Any device can derive this version without a user's edit.
+      versionIds.add(computeVersionId(revokeAssignment(recording)));
+    }
+    this.writeSyncRecord(recording.id, {
+      ...record,
+      supersededVersionIds: Array.from(versionIds).slice(
+        -MAX_SUPERSEDED_VERSION_COUNT,
+      ),
+    });
+  }
+
+  /** Null if no version of the recording has left or reached this device. */
+  getSyncRecord(id: string): SyncRecord | null {
+    const records = this.changedSyncRecords.has(id)
+      ? this.changedSyncRecords
+      : this.index.syncRecords;
+    return records.get(id) ?? null;
+  }
+
+  /** A null `record` removes the file. */
+  writeSyncRecord(id: string, record: SyncRecord | null): void {
+    this.changedFiles.set(
+      getSyncRecordFileName(id),
+      record && serializeSyncRecord(record),
+    );
+    this.changedSyncRecords.set(id, record);
+  }
+
+  /** Returns the entry as it will be after this transaction. */
+  getEntry(id: string): IndexEntry | null {
+    const entries = this.changedEntries.has(id)
+      ? this.changedEntries
+      : this.index.entries;
+    return entries.get(id) ?? null;
+  }
+
+  isLive(id: string): boolean {
+    return this.getEntry(id)?.isDeleted === false;
+  }
+
+  /** Returns the listed recordings that this transaction deletes. */
+  getDeletedIds(): string[] {
+    const {index} = this;
+    return Array.from(this.changedEntries.keys()).filter(
+      id =>
+        index.findLiveEntry(id) && !index.draftIds.has(id) && !this.isLive(id),
+    );
+  }
+
+  affectsAssignments(): boolean {
+    return Array.from(this.changedEntries).some(
+      ([id, entry]) =>
+        this.index.assignedEntries.has(id) || (entry && isAssigned(entry)),
+    );
+  }
+
+  /** Returns the MIDI-assigned recordings after this transaction. */
+  getAssignedEntries(): IndexEntry[] {
+    const entries = new Map([
+      ...this.index.assignedEntries,
+      ...this.changedEntries,
+    ]);
+    return Array.from(entries.values())
+      .filter(entry => entry !== null)
+      .filter(isAssigned);
+  }
+}
