@@ -3,6 +3,12 @@
 #include "midi/MidiDataLength.h"
 
 namespace gatefold {
+namespace {
+
+constexpr std::uint8_t kSysExStart = 0xF0;
+constexpr std::uint8_t kSysExEnd = 0xF7;
+
+}  // namespace
 
 std::optional<MidiMessage> MidiByteParser::parseByte(std::uint8_t byte) {
   return byte >= 0x80 ? parseStatusByte(byte) : parseDataByte(byte);
@@ -13,7 +19,12 @@ std::optional<MidiMessage> MidiByteParser::parseStatusByte(std::uint8_t status) 
   // Real-time bytes may appear inside any message and do not affect it.
   const bool isRealTime = status >= MidiMessage::kClock;
   if (!isRealTime) {
-    runningStatus_ = dataLength.value_or(0) > 0 ? status : 0;
+    isInSysEx_ = status == kSysExStart;
+    // MIDI 1.0 has senders repeat the status after SysEx. Keeping it loses no note-off from a
+    // sender that does not.
+    if (status != kSysExStart && status != kSysExEnd) {
+      runningStatus_ = dataLength.value_or(0) > 0 ? status : 0;
+    }
     firstDataByte_.reset();
   }
   if (dataLength == 0) return MidiMessage{status, 0, 0};
@@ -21,7 +32,7 @@ std::optional<MidiMessage> MidiByteParser::parseStatusByte(std::uint8_t status) 
 }
 
 std::optional<MidiMessage> MidiByteParser::parseDataByte(std::uint8_t data) {
-  if (runningStatus_ == 0) return std::nullopt;
+  if (isInSysEx_ || runningStatus_ == 0) return std::nullopt;
   if (getMidiDataLength(runningStatus_) == 2 && !firstDataByte_) {
     firstDataByte_ = data;
     return std::nullopt;

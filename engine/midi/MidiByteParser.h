@@ -21,6 +21,7 @@ class MidiByteParser {
   // 0 while data bytes are skipped.
   std::uint8_t runningStatus_ = 0;
   std::optional<std::uint8_t> firstDataByte_;
+  bool isInSysEx_ = false;
 };
 
 }  // namespace gatefold

@@ -51,6 +51,7 @@ std::vector<GestureSample> extractChanges(std::span<const GestureSample> samples
 double estimateStartSeconds(std::span<const GestureSample> changes) {
   if (changes.size() < 2) return 0;
   const GestureSample& first = changes[1];
+  // One change gives no tempo and cannot reach the point limits, so it counts as the end of a hold.
   if (changes.size() == 2) return first.seconds - kMinHoldSeconds * 2;
 
   std::size_t index = 2;

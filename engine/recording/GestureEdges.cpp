@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <numeric>
+#include <utility>
 
 #include "control/PadGeometry.h"
 #include "recording/PointRateLimiter.h"
@@ -49,10 +50,10 @@ std::vector<GestureSample> limitEdgeRate(std::span<const GestureSample> samples,
   std::vector<EdgeSegment> segments = splitAtEdges(samples, lengthBeats);
   std::vector<std::size_t> longestFirst(segments.size() - 1);
   std::iota(longestFirst.begin(), longestFirst.end(), 1);
-  std::stable_sort(longestFirst.begin(), longestFirst.end(),
-                   [&](std::size_t left, std::size_t right) {
-                     return segments[left].durationBeats > segments[right].durationBeats;
-                   });
+  std::sort(longestFirst.begin(), longestFirst.end(), [&](std::size_t left, std::size_t right) {
+    return std::pair(-segments[left].durationBeats, left) <
+           std::pair(-segments[right].durationBeats, right);
+  });
 
   PointRateLimiter limiter;
   tryKeepSegment(segments.front(), 1, limiter);
