@@ -1,6 +1,6 @@
 import {connectDevice, setUpDriveServer} from './support/driveDevice';
 import {CLOSE_CONNECTION, createErrorResponse} from './support/driveServer';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../support/waitUntil';
 
 let server;
 
@@ -11,7 +11,11 @@ setUpDriveServer(startedServer => {
 /** Polls are sequential, so all but the last of these requests have been processed. */
 function waitForChangeRequests(count) {
   const expectedCount = server.countRequests('changes.list') + count;
-  return waitUntil(() => server.countRequests('changes.list') >= expectedCount);
+  return waitUntil(() =>
+    expect(server.countRequests('changes.list')).toBeGreaterThanOrEqual(
+      expectedCount,
+    ),
+  );
 }
 
 describe('change polling', () => {

@@ -14,7 +14,7 @@ setUpDriveServer(async startedServer => {
 describe('concurrent writes', () => {
   test('two edits of one version both remain, newest first', async () => {
     await store.write('a.json', 'base');
-    await otherStore.list();
+    await otherStore.read('a.json');
 
     await store.write('a.json', 'first edit');
     await otherStore.write('a.json', 'second edit');

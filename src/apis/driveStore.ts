@@ -42,7 +42,7 @@ export function createDriveStore(
   client: DriveClient,
   changePoller: DriveChangePoller,
 ): CloudStore {
-  /** By file name: the ids of the versions that the next `write` supersedes. */
+  /** By file name: the ids from the latest `read` or `write`, which the next `write` supersedes. */
   const seenIdsByName = new Map<string, string[]>();
 
   /** Search can lag behind a write, so seen files that it omits are requested by id. */
@@ -77,14 +77,7 @@ export function createDriveStore(
     }
   }
 
-  function markAsSeen(file: DriveFile): void {
-    const seenIds = seenIdsByName.get(file.name) ?? [];
-    if (!seenIds.includes(file.id)) {
-      seenIdsByName.set(file.name, [...seenIds, file.id]);
-    }
-  }
-
-  /** For a name that the caller has never seen, the newest version is replaced. */
+  /** A write with no preceding read or write replaces the newest version. */
   async function findIdsToSupersede(fileName: string): Promise<string[]> {
     const seenIds = seenIdsByName.get(fileName);
     if (seenIds) {
@@ -99,7 +92,6 @@ export function createDriveStore(
       const accountKey = await getAppDataDirectoryId(client);
       const groups = groupVersionsByName(await listFiles(client));
       await deleteSupersededFiles(groups);
-      groups.forEach(({current}) => markAsSeen(current[0]));
       return {
         accountKey,
         entries: groups.map(({current}) => mapCloudEntry(current)),
