@@ -3,7 +3,7 @@ import {TurboModuleRegistry} from 'react-native';
 
 /** iOS and Android, implemented once in C++. */
 export interface Spec extends TurboModule {
-  /** Returns an `EngineBinding` of host functions. Throws if `instanceId` is not registered. */
+  /** Returns an `EngineBinding` of host functions. They have no effect once the instance is destroyed. */
   createBinding(instanceId: number): CodegenTypes.UnsafeObject;
 }
 

@@ -142,16 +142,11 @@ void defineStandaloneFunctions(BindingBuilder& builder) {
 }  // namespace
 
 jsi::Object createEngineBinding(jsi::Runtime& runtime, double instanceId) {
-  const bool isInRange = instanceId >= 0 && instanceId <= INT_MAX;
-  const std::shared_ptr<Engine> engine =
-      isInRange ? findEngine(static_cast<int>(instanceId)) : nullptr;
-  if (!engine) {
-    throw jsi::JSError(runtime,
-                       "No engine is registered for instanceId " + std::to_string(instanceId));
-  }
+  const bool isInRange = instanceId >= 1 && instanceId <= INT_MAX;
+  if (!isInRange) throw jsi::JSError(runtime, "Invalid instanceId " + std::to_string(instanceId));
 
   jsi::Object binding(runtime);
-  BindingBuilder builder(runtime, binding, engine);
+  BindingBuilder builder(runtime, binding, findEngine(static_cast<int>(instanceId)));
   definePadFunctions(builder);
   defineSettingsFunctions(builder);
   defineTakeFunctions(builder);

@@ -11,7 +11,6 @@ class NativeEngineModule : public NativeEngineCxxSpec<NativeEngineModule> {
  public:
   explicit NativeEngineModule(std::shared_ptr<CallInvoker> jsInvoker);
 
-  // Throws a JavaScript error if `instanceId` is not registered.
   jsi::Object createBinding(jsi::Runtime& runtime, double instanceId);
 };
 
