@@ -26,6 +26,7 @@ export class LibraryTransaction {
   readonly changedFiles: FileChanges = new Map();
   readonly changedEntries = new Map<string, IndexEntry | null>();
   readonly changedSyncRecords = new Map<string, SyncRecord | null>();
+  private readonly changedRecordings = new Map<string, Recording | null>();
   private readonly context: StorageContext;
 
   constructor(context: StorageContext, index: RecordingIndex) {
@@ -33,9 +34,12 @@ export class LibraryTransaction {
     this.index = index;
   }
 
-  /** Reads the stored file. Rejects if it is unreadable, so it is never replaced. */
-  readRecording(id: string): Promise<Recording | null> {
-    return readRecordingFile(this.context, id);
+  /** Rejects if the file is unreadable, so that it is never replaced. */
+  async readRecording(id: string): Promise<Recording | null> {
+    const changed = this.changedRecordings.get(id);
+    return changed === undefined
+      ? readRecordingFile(this.context, id)
+      : changed;
   }
 
   async readLiveRecording(id: string): Promise<Recording> {
@@ -53,11 +57,13 @@ export class LibraryTransaction {
       serializeRecording(recording),
     );
     this.changedEntries.set(id, createIndexEntry(recording));
+    this.changedRecordings.set(id, recording);
   }
 
   removeRecording(id: string): void {
     this.changedFiles.set(getRecordingFileName(id), null);
     this.changedEntries.set(id, null);
+    this.changedRecordings.set(id, null);
   }
 
   replaceRecording(previous: Recording, next: Recording): void {
