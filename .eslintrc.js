@@ -20,7 +20,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'coverage/', 'ios/', 'android/', 'vendor/'],
+  ignorePatterns: ['build/', 'coverage/', '/ios/', '/android/', 'vendor/'],
   settings: {
     'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}},
   },

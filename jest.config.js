@@ -11,6 +11,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Global lookups in the sandbox make per-sample loops about 30 times slower.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       transform: {
         '\\.ts$': [
