@@ -28,6 +28,12 @@ constexpr bool isTripletZone(int zoneIndex) {
   return zoneIndex == 3 || zoneIndex == 5 || zoneIndex == 7;
 }
 
+// Tells whether a move changes the zone or crosses the reverse threshold.
+constexpr bool isEdgeCrossed(double fromX, double fromY, double toX, double toY) {
+  return getZoneIndex(fromX) != getZoneIndex(toX) ||
+         (fromY > kReverseThreshold) != (toY > kReverseThreshold);
+}
+
 inline double getFreeHz(double x, double minHz, double maxHz) {
   return minHz * std::pow(maxHz / minHz, x);
 }

@@ -30,6 +30,7 @@ class Engine {
   using ParameterListener = std::function<void(ParameterId, double value, GesturePhase)>;
   using NoteListener = std::function<void(const std::string& deviceId, MidiMessage)>;
 
+  // A new engine is prepared for stereo at 48 kHz.
   Engine();
   ~Engine();
 

@@ -27,6 +27,10 @@ struct MidiMessage {
   }
   constexpr bool isControlChange() const { return (status & 0xF0) == 0xB0; }
   constexpr bool isSystemMessage() const { return status >= 0xF0; }
+  constexpr bool isClockMessage() const {
+    return status == kClock || status == kStart || status == kContinue || status == kStop ||
+           status == kSongPosition;
+  }
 
   bool operator==(const MidiMessage&) const = default;
 };

@@ -1,0 +1,68 @@
+#pragma once
+
+#include <optional>
+
+#include "control/PadPoint.h"
+
+namespace gatefold {
+
+// The presses and releases that the sound has not yet followed. PadSources reports them as they
+// happen, and the Sequencer resolves them on grid lines.
+class PressTracker {
+ public:
+  // A new source takes the pad.
+  void handlePress() {
+    isPressPending_ = true;
+    isPressNew_ = true;
+    pendingTap_.reset();
+  }
+
+  // The source that drives the pad lets go of `point`.
+  void handleRelease(const PadPoint& point, bool isLastSource) {
+    if (isPressPending_) pendingTap_ = PadPoint{point.x, point.y, point.source};
+    if (!isPressPending_ || isLastSource) isFinishingCycle_ = true;
+    if (isLastSource) isReleased_ = true;
+  }
+
+  // Makes the releases so far take effect at once, and drops a tap that has not sounded.
+  void cancelReleaseWaits() {
+    if (pendingTap_) isPressPending_ = isPressNew_ = false;
+    pendingTap_.reset();
+    isFinishingCycle_ = false;
+  }
+
+  // The sound has taken the requested point. A tap now plays its one cycle.
+  void acknowledgePoint(bool hasSource) {
+    isFinishingCycle_ = pendingTap_.has_value();
+    isReleased_ = !hasSource;
+    isPressPending_ = false;
+    pendingTap_.reset();
+  }
+
+  void handleCycleEnd() { isFinishingCycle_ = false; }
+  void handleUpdateEnd() { isPressNew_ = false; }
+
+  // Returns the point that the sound should take, if any, given the one that drives the pad.
+  std::optional<PadPoint> getRequestedPoint(const std::optional<PadPoint>& driver) const {
+    if (pendingTap_) return pendingTap_;
+    if (isFinishingCycle_ && !isPressPending_) return std::nullopt;
+    return driver;
+  }
+
+  // The latest press came since the last control update.
+  bool isPressNew() const { return isPressNew_; }
+  // Every source has let go since the sound engaged, so the next point is a new engage.
+  bool isReleased() const { return isReleased_; }
+  // A release waits for the end of the cycle.
+  bool isFinishingCycle() const { return isFinishingCycle_; }
+
+ private:
+  bool isPressPending_ = false;
+  bool isPressNew_ = false;
+  bool isReleased_ = true;
+  bool isFinishingCycle_ = false;
+  // A press that was released before its line.
+  std::optional<PadPoint> pendingTap_;
+};
+
+}  // namespace gatefold
