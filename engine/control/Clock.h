@@ -49,6 +49,7 @@ class Clock {
   double getSeconds() const;
   double getBeat() const { return getBeatAt(frame_); }
   double getBeatAt(Frame frame) const;
+  double getLastRenderedBeat() const { return getBeatAt(std::max(anchorFrame_, frame_ - 1)); }
   // The present speed, which differs from the tempo's while a difference is being closed.
   double getBeatsPerFrame() const;
   // The frame on which the speed returns to the tempo's.

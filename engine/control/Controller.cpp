@@ -61,6 +61,7 @@ void Controller::releaseMidiPort(std::optional<int> port) {
 }
 
 VoiceTarget Controller::updateTarget(Deadline& deadline) {
+  deadline.scheduleUpdate(clock_.getSlewEndFrame());
   player_.startIfDue(timelineEvents_, deadline);
   syncSettings();
   player_.advancePlayback(timelineEvents_, deadline);
@@ -83,7 +84,7 @@ Snapshot Controller::createSnapshot() const {
   sequencer_.fillStatus(status);
   player_.fillStatus(status);
   recorder_.fillStatus(status);
-  const double beat = clock_.getBeat();
+  const double beat = clock_.getLastRenderedBeat();
   const std::optional<PadPoint>& driver = sources_.getDriver();
   status.isLatched = driver && driver->isLatched;
   status.bpm = clock_.getBpm();

@@ -90,7 +90,7 @@ PerformanceState Player::getState() const {
 void Player::fillStatus(Status& status) const {
   status.isPlayWaiting = isWaiting_;
   status.isPlaying = isPlaying();
-  status.playbackBeat = isPlaying() ? clock_.getBeat() - cursor_.getPassStartBeat() : 0;
+  status.playbackBeat = isPlaying() ? clock_.getLastRenderedBeat() - cursor_.getPassStartBeat() : 0;
 }
 
 void Player::adoptTable(const RecordingTable& table) {

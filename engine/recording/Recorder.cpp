@@ -52,7 +52,7 @@ void Recorder::fillStatus(Status& status) const {
   status.isRecordArmed = take_ != nullptr && !hasStarted_;
   status.isRecording = hasStarted_;
   status.recordedBeats =
-      hasStarted_ ? clock_.toElapsedBeats(clock_.getBeat()) - take_->startBeats : 0;
+      hasStarted_ ? clock_.toElapsedBeats(clock_.getLastRenderedBeat()) - take_->startBeats : 0;
   status.shortTakeCount = shortTakeCount_;
 }
 
