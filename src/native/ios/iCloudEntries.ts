@@ -62,14 +62,17 @@ function createRemoteEntry(fileName: string, sizeBytes: number): CloudEntry {
   };
 }
 
-/** Returns one entry for each file that the metadata query or the directory knows of. */
+/** Returns one entry for each file in the metadata query or the directory, except hidden ones. */
 export function listFileEntries(listing: NativeICloudListing): CloudEntry[] {
   const metadataItems = new Map<string, NativeMetadataItem>();
   const entries = new Map<string, CloudEntry>();
 
   for (const item of listing.metadataItems) {
     metadataItems.set(item.fileName, item);
-    entries.set(item.fileName, createRemoteEntry(item.fileName, item.sizeBytes));
+    entries.set(
+      item.fileName,
+      createRemoteEntry(item.fileName, item.sizeBytes),
+    );
   }
 
   for (const localFile of listing.localFiles) {
@@ -77,14 +80,12 @@ export function listFileEntries(listing: NativeICloudListing): CloudEntry[] {
     if (placeholderTarget !== undefined && !entries.has(placeholderTarget)) {
       entries.set(placeholderTarget, createRemoteEntry(placeholderTarget, 0));
     }
-    if (!localFile.fileName.startsWith('.')) {
-      const item = metadataItems.get(localFile.fileName);
-      entries.set(
-        localFile.fileName,
-        createLocalEntry(localFile, item, item?.conflictVersionIds ?? []),
-      );
-    }
+    const item = metadataItems.get(localFile.fileName);
+    entries.set(
+      localFile.fileName,
+      createLocalEntry(localFile, item, item?.conflictVersionIds ?? []),
+    );
   }
 
-  return [...entries.values()];
+  return [...entries.values()].filter(entry => !entry.fileName.startsWith('.'));
 }
