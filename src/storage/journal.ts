@@ -1,11 +1,14 @@
 import type {Lease} from './directoryLock';
-import type {DirectoryEntry, FileSystem} from './fileSystem';
+import type {DirectoryEntry} from './fileSystem';
 import type {StorageContext} from './storageContext';
 
 /** Replaces "/" in a journal entry's name, which encodes its destination. */
 const PATH_SEPARATOR_SUBSTITUTE = '~';
+const WRITE_SUFFIX = '.write';
 const REMOVAL_SUFFIX = '.remove';
 const REPLACED_SUFFIX = '.replaced';
+const STAGING_MARKER = 'staging';
+const COMMIT_MARKER = 'committed';
 
 /** New content by path relative to the root directory; null removes the file. */
 export type FileChanges = Map<string, string | Uint8Array | null>;
@@ -13,93 +16,106 @@ export type FileChanges = Map<string, string | Uint8Array | null>;
 /** The size and modification time of each written file, by relative path. */
 export type WrittenFiles = Map<string, DirectoryEntry>;
 
-function decodePath(entryName: string): string {
-  return entryName.replaceAll(PATH_SEPARATOR_SUBSTITUTE, '/');
+/** Returns the entries whose names end in `suffix`, by their relative destination path. */
+function selectEntries(
+  entries: DirectoryEntry[],
+  suffix: string,
+): Map<string, DirectoryEntry> {
+  return new Map(
+    entries
+      .filter(({name}) => name.endsWith(suffix))
+      .map(entry => [
+        entry.name
+          .slice(0, -suffix.length)
+          .replaceAll(PATH_SEPARATOR_SUBSTITUTE, '/'),
+        entry,
+      ]),
+  );
 }
 
 /**
- * A redo log in the lock holder's directory. Files are written to `staged/`,
- * which is then renamed to `committed/`; that rename is the commit point. If
- * the process stops later, the next lock holder applies the remaining entries.
+ * A redo log in the lock holder's directory. The new files are written there
+ * first; renaming a marker file is the commit point. If the process stops after
+ * that, the next lock holder applies the remaining entries.
+ *
+ * It must not call `makeDirectory`, which would recreate a lost lease.
  */
 export class Journal {
-  private readonly fileSystem: FileSystem;
-  private readonly rootDirectory: string;
-  private readonly stagedDirectory: string;
-  private readonly committedDirectory: string;
+  private readonly context: StorageContext;
+  private readonly directory: string;
 
-  constructor({fileSystem, rootDirectory}: StorageContext, lease: Lease) {
-    this.fileSystem = fileSystem;
-    this.rootDirectory = rootDirectory;
-    this.stagedDirectory = `${lease.directory}/staged`;
-    this.committedDirectory = `${lease.directory}/committed`;
+  constructor(context: StorageContext, lease: Lease) {
+    this.context = context;
+    this.directory = lease.directory;
   }
 
   async commitChanges(changes: FileChanges): Promise<WrittenFiles> {
-    const {fileSystem, stagedDirectory} = this;
-    await fileSystem.makeDirectory(stagedDirectory);
+    const {directory} = this;
+    const {fileSystem} = this.context;
+    const markerPath = `${directory}/${STAGING_MARKER}`;
+    await fileSystem.writeText(markerPath, '');
     for (const [path, content] of changes) {
-      const entryName = path.replaceAll('/', PATH_SEPARATOR_SUBSTITUTE);
-      const stagedPath = `${stagedDirectory}/${entryName}`;
+      const entryPath = this.getEntryPath(path);
       if (content === null) {
-        await fileSystem.writeText(stagedPath + REMOVAL_SUFFIX, '');
+        await fileSystem.writeText(entryPath + REMOVAL_SUFFIX, '');
       } else if (typeof content === 'string') {
-        await fileSystem.writeText(stagedPath, content);
+        await fileSystem.writeText(entryPath + WRITE_SUFFIX, content);
       } else {
-        await fileSystem.writeBytes(stagedPath, content);
+        await fileSystem.writeBytes(entryPath + WRITE_SUFFIX, content);
       }
     }
-    const entries = await fileSystem.listDirectory(stagedDirectory);
-    await fileSystem.moveEntry(stagedDirectory, this.committedDirectory);
-    return new Map(entries.map(entry => [decodePath(entry.name), entry]));
+    const entries = await fileSystem.listDirectory(directory);
+    await fileSystem.moveEntry(markerPath, `${directory}/${COMMIT_MARKER}`);
+    return selectEntries(entries, WRITE_SUFFIX);
   }
 
-  /** Moves the committed files into place. Can be repeated after an interruption. */
-  async applyChanges(): Promise<void> {
-    const {fileSystem, committedDirectory} = this;
-    for (const {name} of await fileSystem.listDirectory(committedDirectory)) {
-      if (name.endsWith(REMOVAL_SUFFIX)) {
-        await this.removeDestination(name.slice(0, -REMOVAL_SUFFIX.length));
-      } else if (!name.endsWith(REPLACED_SUFFIX)) {
-        await this.replaceDestination(name);
+  /**
+   * Applies the entries if they were committed, then empties the journal. Can
+   * be repeated after an interruption.
+   */
+  async flushEntries(): Promise<void> {
+    const {directory} = this;
+    const {fileSystem} = this.context;
+    const entries = await fileSystem.listDirectory(directory);
+    if (entries.some(({name}) => name === COMMIT_MARKER)) {
+      for (const path of selectEntries(entries, WRITE_SUFFIX).keys()) {
+        await this.replaceDestination(path);
+      }
+      for (const path of selectEntries(entries, REMOVAL_SUFFIX).keys()) {
+        await this.removeDestination(path);
       }
     }
-    await fileSystem.removeEntry(committedDirectory);
-  }
-
-  /** Applies what was committed and discards what was only staged. */
-  async recoverChanges(): Promise<void> {
-    if (await this.fileSystem.exists(this.committedDirectory)) {
-      await this.applyChanges();
-    }
-    if (await this.fileSystem.exists(this.stagedDirectory)) {
-      await this.fileSystem.removeEntry(this.stagedDirectory);
+    for (const {name} of await fileSystem.listDirectory(directory)) {
+      await fileSystem.removeEntry(`${directory}/${name}`);
     }
   }
 
-  private getDestinationPath(entryName: string): string {
-    return `${this.rootDirectory}/${decodePath(entryName)}`;
+  private getEntryPath(path: string): string {
+    const name = path.replaceAll('/', PATH_SEPARATOR_SUBSTITUTE);
+    return `${this.directory}/${name}`;
   }
 
-  private async replaceDestination(entryName: string): Promise<void> {
-    const sourcePath = `${this.committedDirectory}/${entryName}`;
-    const destinationPath = this.getDestinationPath(entryName);
+  private async replaceDestination(path: string): Promise<void> {
+    const {fileSystem, rootDirectory} = this.context;
+    const sourcePath = this.getEntryPath(path) + WRITE_SUFFIX;
+    const destinationPath = `${rootDirectory}/${path}`;
     try {
-      await this.fileSystem.moveEntry(sourcePath, destinationPath);
+      await fileSystem.moveEntry(sourcePath, destinationPath);
     } catch {
       // On iOS, moveEntry may reject because the destination exists.
-      await this.removeDestination(entryName);
-      await this.fileSystem.moveEntry(sourcePath, destinationPath);
+      await this.removeDestination(path);
+      await fileSystem.moveEntry(sourcePath, destinationPath);
     }
   }
 
   /** Uses a move because, unlike removeEntry, it fails once the lock is lost. */
-  private async removeDestination(entryName: string): Promise<void> {
-    const destinationPath = this.getDestinationPath(entryName);
-    if (await this.fileSystem.exists(destinationPath)) {
-      await this.fileSystem.moveEntry(
+  private async removeDestination(path: string): Promise<void> {
+    const {fileSystem, rootDirectory, createUuid} = this.context;
+    const destinationPath = `${rootDirectory}/${path}`;
+    if (await fileSystem.exists(destinationPath)) {
+      await fileSystem.moveEntry(
         destinationPath,
-        `${this.committedDirectory}/${entryName}${REPLACED_SUFFIX}`,
+        `${this.directory}/${createUuid()}${REPLACED_SUFFIX}`,
       );
     }
   }

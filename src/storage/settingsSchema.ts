@@ -28,7 +28,7 @@ const objectSchema: v.GenericSchema<
   Record<string, unknown>
 > = v.fallback(v.record(v.string(), v.unknown()), {});
 
-const ccMappingSchema = v.object({
+export const ccMappingSchema = v.object({
   controller: createIntegerSchema({min: 0, max: 119}),
   channel: midiChannelSchema,
 });

@@ -65,7 +65,7 @@ export class SharedDirectory {
     const {changeNotifier} = this.context;
     const journal = new Journal(this.context, lease);
     if (lease.isTakeover) {
-      await journal.recoverChanges();
+      await journal.flushEntries();
       changeNotifier?.postChange();
     }
 
@@ -84,7 +84,7 @@ export class SharedDirectory {
     }
 
     try {
-      await journal.applyChanges();
+      await journal.flushEntries();
       await this.lock.releaseLease(lease, lease.token);
     } catch {
       // The commit stands: the next lock holder applies the rest of the journal.
@@ -94,7 +94,7 @@ export class SharedDirectory {
   }
 
   private async abortTransaction(lease: Lease): Promise<void> {
-    await new Journal(this.context, lease).recoverChanges();
+    await new Journal(this.context, lease).flushEntries();
     await this.lock.releaseLease(lease, lease.generation);
   }
 }
