@@ -10,7 +10,7 @@ import type {IndexEntry} from './indexEntry';
 import {LIBRARY_MESSAGES, LibraryError} from './libraryError';
 import type {LibraryTransaction} from './libraryTransaction';
 import {createDefaultName, validateRecordingName} from './recordingName';
-import {editRecording, revokeAssignment} from './recordingVersion';
+import {editRecording} from './recordingVersion';
 
 const NO_ASSIGNMENT = {midiNote: null, midiChannel: null};
 
@@ -103,9 +103,7 @@ export class LibraryEditor {
     let {timeMs} = this;
     for (const entry of getOtherEntries()) {
       if (hasSamePair(entry.summary, pair)) {
-        const holder = await transaction.readLiveRecording(entry.id);
-        const revoked = revokeAssignment(holder);
-        transaction.replaceRecording(holder, revoked);
+        const revoked = await transaction.revokeAssignment(entry.id);
         // A device that receives only this recording must find it to be the newer.
         timeMs = Math.max(timeMs, Date.parse(revoked.updatedAt));
       }

@@ -14,7 +14,7 @@ import type {Recording} from '../../types/recording';
 import {createIndexEntry, isAssigned, type IndexEntry} from './indexEntry';
 import {LIBRARY_MESSAGES, LibraryError} from './libraryError';
 import type {RecordingIndex} from './recordingIndex';
-import {computeVersionId, revokeAssignment} from './recordingVersion';
+import {computeVersionId, createRevokedVersion} from './recordingVersion';
 
 const MAX_SUPERSEDED_VERSION_COUNT = 32;
 
@@ -66,29 +66,28 @@ export class LibraryTransaction {
     this.changedRecordings.set(id, null);
   }
 
+  /** Also records that `previous` is no conflict if it appears in the cloud later. */
   replaceRecording(previous: Recording, next: Recording): void {
     this.markSuperseded(previous);
+    if (previous.midiNote !== null) {
+      // Any device can derive this version without a user's edit.
+      this.markSuperseded(createRevokedVersion(previous));
+    }
     this.writeRecording(next);
   }
 
-  /** Records that `recording` is no conflict if it appears in the cloud later. */
-  markSuperseded(recording: Recording): void {
-    const record = this.getSyncRecord(recording.id);
-    if (!record) {
-      return;
+  /** Clears a MIDI pair that another recording has taken. This is no user's edit. */
+  async revokeAssignment(id: string): Promise<Recording> {
+    const recording = await this.readLiveRecording(id);
+    const revoked = createRevokedVersion(recording);
+    this.markSuperseded(recording);
+    this.writeRecording(revoked);
+    const record = this.getSyncRecord(id);
+    if (record?.baseVersionId === computeVersionId(recording)) {
+      const baseVersionId = computeVersionId(revoked);
+      this.writeSyncRecord(id, {...record, baseVersionId, cloud: null});
     }
-    const versionIds = new Set(record.supersededVersionIds);
-    versionIds.add(computeVersionId(recording));
-    if (recording.midiNote !== null) {
-      // Any device can derive this version without a user's edit.
-      versionIds.add(computeVersionId(revokeAssignment(recording)));
-    }
-    this.writeSyncRecord(recording.id, {
-      ...record,
-      supersededVersionIds: Array.from(versionIds).slice(
-        -MAX_SUPERSEDED_VERSION_COUNT,
-      ),
-    });
+    return revoked;
   }
 
   /** Null if no version of the recording has left or reached this device. */
@@ -145,5 +144,16 @@ export class LibraryTransaction {
     return Array.from(entries.values())
       .filter(entry => entry !== null)
       .filter(isAssigned);
+  }
+
+  private markSuperseded(recording: Recording): void {
+    const record = this.getSyncRecord(recording.id);
+    if (record) {
+      const supersededVersionIds = [
+        ...record.supersededVersionIds,
+        computeVersionId(recording),
+      ].slice(-MAX_SUPERSEDED_VERSION_COUNT);
+      this.writeSyncRecord(recording.id, {...record, supersededVersionIds});
+    }
   }
 }

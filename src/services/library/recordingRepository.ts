@@ -16,7 +16,6 @@ import {DirectoryScanner} from './directoryScanner';
 import {LibraryTransaction} from './libraryTransaction';
 import {groupAssignments} from './midiAssignments';
 import {RecordingIndex} from './recordingIndex';
-import {revokeAssignment} from './recordingVersion';
 
 export type LoadStatus = 'loading' | 'loaded' | 'failed';
 
@@ -41,8 +40,7 @@ async function revokeDuplicateAssignments(
 ): Promise<void> {
   const {duplicate} = groupAssignments(transaction.getAssignedEntries());
   for (const {id} of duplicate) {
-    const recording = await transaction.readLiveRecording(id);
-    transaction.replaceRecording(recording, revokeAssignment(recording));
+    await transaction.revokeAssignment(id);
   }
 }
 

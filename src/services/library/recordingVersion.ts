@@ -100,8 +100,8 @@ export function editRecording(
   };
 }
 
-/** Clears a MIDI pair that another recording has taken, identically on every device. */
-export function revokeAssignment(recording: Recording): Recording {
+/** Returns `recording` without its MIDI pair, identically on every device. */
+export function createRevokedVersion(recording: Recording): Recording {
   const updatedAtMs =
     Date.parse(recording.updatedAt) + AUTOMATIC_EDIT_INCREMENT_MS;
   return {

@@ -4,6 +4,7 @@ import {createCopyName} from '../library/recordingName';
 import {
   compareVersionKeys,
   computeVersionId,
+  createRevokedVersion,
   type RecordingVersion,
 } from '../library/recordingVersion';
 import type {CloudEntry} from './cloudStore';
@@ -100,6 +101,15 @@ function differsOnlyInTimes(
   );
 }
 
+/** True if `version` is `original`, or `original` with its MIDI pair revoked. */
+function hasSameEdits(
+  version: RecordingVersion,
+  original: RecordingVersion,
+): boolean {
+  const revokedId = computeVersionId(createRevokedVersion(original.recording));
+  return [original.versionId, revokedId].includes(version.versionId);
+}
+
 /** True if `loser` preceded another version, as opposed to being concurrent. */
 function isSuperseded(
   loser: RecordingVersion,
@@ -118,7 +128,7 @@ function isSuperseded(
   // The local file is unchanged. The winner is still concurrent with it if the
   // provider kept both, or if an edit of it could not have had the winner's time.
   return (
-    !cloudVersions.some(({versionId}) => versionId === loser.versionId) &&
+    !cloudVersions.some(version => hasSameEdits(loser, version)) &&
     Date.parse(winner.updatedAt) > Date.parse(loser.updatedAt)
   );
 }
