@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {CloudPreset} from '../../dev/standIns/cloudConnection';
 import type {RecordingSummary} from '../../src/types/recording';
-import {WindowDriver} from './windowDriver';
+import {InstanceDriver} from './instanceDriver';
 
 /** The first page of a run waits for Vite to bundle the dependencies. */
 const LAUNCH_TIMEOUT_MS = 100_000;
@@ -29,7 +29,7 @@ export function getAppUrl(options: OpenOptions): string {
 }
 
 /** The page, and its first window: the standalone app or the first plugin instance. */
-export class AppDriver extends WindowDriver {
+export class AppDriver extends InstanceDriver {
   constructor(page: Page) {
     super(page, /^(This device|Instance 1)$/, 0);
   }

@@ -1,19 +1,14 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Page} from '@playwright/test';
+import {getMedian} from '../../dev/bench/statistics';
+import {getCycleLengthsMs, getPeak, type AudioCapture} from './audioAnalysis';
 
 declare global {
   interface Window {
     /** Receives everything that is connected to the AudioContext's destination. */
     outputTap: {node: GainNode; isReady: Promise<void>};
   }
-}
-
-export interface AudioCapture {
-  samples: number[];
-  sampleRate: number;
-  /** The AudioContext's time at the first sample. */
-  startSeconds: number;
 }
 
 /** Runs in the page, before the app. */
@@ -73,8 +68,9 @@ export class AudioOutput {
     const {samples} = await this.captureAudio(durationSeconds);
     return getPeak(samples);
   }
-}
 
-export function getPeak(samples: readonly number[]): number {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  /** Returns the cycle length of a full-depth gate on the test tone, or NaN if there is none. */
+  async measureCycleMs(): Promise<number> {
+    return getMedian(getCycleLengthsMs(await this.captureAudio(1.2)));
+  }
 }

@@ -6,17 +6,19 @@ class CaptureProcessor extends AudioWorkletProcessor {
     super();
     this.frameCount = processorOptions.frameCount;
     this.samples = [];
+    this.renderTimesMs = [];
     this.startSeconds = null;
   }
 
   process([[input]], [[silence]]) {
     this.startSeconds ??= currentTime;
+    this.renderTimesMs.push(Date.now());
     this.samples.push(...(input ?? silence));
     if (this.samples.length < this.frameCount) {
       return true;
     }
-    const {samples, startSeconds} = this;
-    this.port.postMessage({samples, startSeconds, sampleRate});
+    const {samples, renderTimesMs, startSeconds} = this;
+    this.port.postMessage({samples, renderTimesMs, startSeconds, sampleRate});
     return false;
   }
 }

@@ -6,6 +6,7 @@ import {MicrophoneDriver} from './microphoneDriver';
 import {MidiDriver} from './midiDriver';
 import type {PadDriver} from './padDriver';
 import {TouchDriver} from './touchDriver';
+import {WorkbenchDriver} from './workbenchDriver';
 
 export {FRAME_SIZES} from '../../dev/workbench/frameSizes';
 export {getPagePoint} from './padDriver';
@@ -20,6 +21,7 @@ interface Fixtures {
   files: FilesDriver;
   microphone: MicrophoneDriver;
   audioOutput: AudioOutput;
+  workbench: WorkbenchDriver;
   /** Fails the test on any console error or uncaught exception. */
   consoleCheck: void;
 }
@@ -34,6 +36,7 @@ export const test = baseTest.extend<Fixtures>({
   microphone: ({page}, provide) => provide(new MicrophoneDriver(page)),
   audioOutput: async ({page}, provide) =>
     provide(await AudioOutput.attachToPage(page)),
+  workbench: ({page}, provide) => provide(new WorkbenchDriver(page)),
   consoleCheck: [
     async ({context}, provide): Promise<void> => {
       const errors: string[] = [];
@@ -44,6 +47,8 @@ export const test = baseTest.extend<Fixtures>({
       });
       context.on('weberror', webError => {
         errors.push(webError.error().stack || webError.error().message);
+        // Ends the test now, instead of at its next timeout.
+        webError.page()?.close({reason: 'The page threw an exception.'});
       });
       await provide();
       expect(errors, 'console errors').toEqual([]);
