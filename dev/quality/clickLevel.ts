@@ -1,9 +1,11 @@
 import {renderScene} from '../scenes/renderScene';
 import type {Scene} from '../scenes/scene';
+import type {AudioClip} from '../scenes/wavCodec';
 import {SeededRandom} from '../seededRandom';
 import {createRandomScene} from './randomScene';
 import type {RandomSceneOptions} from './randomScene';
 import {getDivisionX} from './referenceFormulas';
+import {getPeak} from './signals';
 
 const SAMPLE_RATE = 48000;
 const FRAME_COUNT = 6 * SAMPLE_RATE;
@@ -11,7 +13,7 @@ const SINE_HZ = 110;
 const SINE_AMPLITUDE = 0.5;
 const SINE_ONSET_FRAMES = 0.05 * SAMPLE_RATE;
 const CUTOFF_HZ = 5000;
-const FILTER_ORDER = 8;
+const FILTER_ORDER = 4;
 
 /** Inaudible as depth, yet above 0, so that the top of the pad still reverses. */
 export const NEGLIGIBLE_INTENSITY = 1e-6;
@@ -41,27 +43,29 @@ function applyHighPassBiquad(samples: Float64Array, quality: number): void {
   }
 }
 
-/** Returns the output of `scene` on a 110 Hz sine, through a Butterworth high-pass at 5 kHz. */
-export function renderClickResidual(scene: Scene): Float64Array {
+function applyButterworthHighPass(samples: Float64Array): void {
+  for (let pole = 1; pole < FILTER_ORDER; pole += 2) {
+    const poleAngle = (Math.PI * pole) / (2 * FILTER_ORDER);
+    applyHighPassBiquad(samples, 1 / (2 * Math.cos(poleAngle)));
+  }
+}
+
+/** Returns the part above 5 kHz of the output of `scene` on a 110 Hz sine. */
+function renderClickResidual(scene: Scene): AudioClip {
   const {output} = renderScene(scene, {
     sampleRate: SAMPLE_RATE,
     channels: [sine],
   });
   const residual = new Float64Array(output.channels[0]);
-  for (let pole = 1; pole < FILTER_ORDER; pole += 2) {
-    const poleAngle = (Math.PI * pole) / (2 * FILTER_ORDER);
-    applyHighPassBiquad(residual, 1 / (2 * Math.cos(poleAngle)));
-  }
-  return residual;
+  // Filtering in both directions gives zero phase, so a click's peak is not smeared.
+  applyButterworthHighPass(residual);
+  applyButterworthHighPass(residual.reverse());
+  return {...output, channels: [new Float32Array(residual.reverse())]};
 }
 
 /** Returns the peak above 5 kHz, in dBFS, in the first 6 s of `scene` at 48 kHz. */
 export function measureClickLevel(scene: Scene): number {
-  const peak = renderClickResidual(scene).reduce(
-    (max, sample) => Math.max(max, Math.abs(sample)),
-    0,
-  );
-  return 20 * Math.log10(peak);
+  return 20 * Math.log10(getPeak(renderClickResidual(scene)));
 }
 
 /** Returns the click level of a random scene at depth 0. */

@@ -11,6 +11,7 @@ import type {
   SceneEvent,
   SceneRecording,
 } from '../scenes/scene';
+import {SceneTransport} from '../scenes/sceneTransport';
 import {SeededRandom} from '../seededRandom';
 
 export interface RandomSceneOptions {
@@ -23,6 +24,8 @@ export interface RandomSceneOptions {
 type Actions = Partial<SceneActions>;
 type Settings = Partial<EffectSettings>;
 
+const SAMPLE_RATE = 48000;
+const MAX_JITTER_SECONDS = 0.0009;
 const RECALL_NOTE = 36;
 const LOW_HIGHLIGHT_NOTE = 60;
 const NOTE_ON = 0x90;
@@ -32,40 +35,66 @@ const ALL_SOUND_OFF = [0xb0, 120, 0];
 /** Upper bounds of the gap between events: on one frame, within a fade, and far apart. */
 const MAX_GAP_FRAMES = [0, 300, 3000, 20000];
 
+/** At these tempos a beat is a multiple of ALIGNED_GAP_FRAMES. */
+const ALIGNED_BPMS = [40, 60, 120, 240];
+const ALIGNED_GAP_FRAMES = 3000;
+
 class SceneGenerator {
   private readonly random: SeededRandom;
   private readonly options: RandomSceneOptions;
-  private readonly hasHost: boolean;
+  /** Puts many events on the very sample of a line, where rounding decides the order. */
+  private readonly isGridAligned: boolean;
+  private readonly host: Scene['host'];
+  private readonly transport: SceneTransport;
 
   constructor(seed: number, options: RandomSceneOptions) {
     this.random = new SeededRandom(seed);
     this.options = options;
-    this.hasHost = this.random.drawBoolean();
+    this.isGridAligned = this.random.drawBoolean(0.3);
+    const host = {
+      bpm: this.drawBpm(),
+      beat: this.drawBeat(),
+      beatsPerBar: this.random.drawItem([4, 4, 3, 3.5]),
+    };
+    this.host = this.random.drawItem([host, undefined]);
+    this.transport = new SceneTransport(host, SAMPLE_RATE);
   }
 
   drawScene(frameCount: number): Scene {
-    const {random} = this;
     const settings: Settings = Object.assign({}, ...this.drawSettingChanges());
     const recording = this.drawRecording();
-    const host = {
-      bpm: random.drawNumber(40, 300),
-      beat: random.drawNumber(-4, 64),
-      beatsPerBar: random.drawItem([4, 4, 3, 3.5]),
-    };
     const events: SceneEvent[] = [];
-    for (
-      let frame = 0;
-      frame < frameCount;
-      frame += random.drawInteger(0, random.drawItem(MAX_GAP_FRAMES))
-    ) {
-      events.push({frame, ...this.drawAction()});
+    for (let frame = 0; frame < frameCount; frame += this.drawGapFrames()) {
+      const action = this.drawAction(frame);
+      if (action.host) {
+        this.transport.applyChanges(frame, action.host);
+      }
+      events.push({frame, ...action});
     }
     return {
       settings: {...settings, selectedRecordingId: recording.id},
       recordings: [recording],
-      host: this.hasHost ? host : undefined,
+      host: this.host,
       events,
     };
+  }
+
+  private drawBpm(): number {
+    return this.isGridAligned
+      ? this.random.drawItem(ALIGNED_BPMS)
+      : this.random.drawNumber(40, 300);
+  }
+
+  private drawBeat(): number {
+    const beat = this.random.drawNumber(-4, 64);
+    return this.isGridAligned ? Math.round(beat) : beat;
+  }
+
+  private drawGapFrames(): number {
+    const {random} = this;
+    return this.isGridAligned
+      ? random.drawInteger(0, 2) * ALIGNED_GAP_FRAMES
+      : random.drawInteger(0, random.drawItem(MAX_GAP_FRAMES));
   }
 
   private drawPosition(): {x: number; y: number} {
@@ -89,7 +118,7 @@ class SceneGenerator {
       {intensity: random.drawNumber(0, options.maxIntensity)},
       {minHz: random.drawNumber(0.1, 8)},
       {maxHz: random.drawNumber(4, 40)},
-      {standaloneBpm: random.drawNumber(40, 300)},
+      {standaloneBpm: this.drawBpm()},
     ];
     const feelChanges: Settings[] = [
       {catchLate: random.drawBoolean()},
@@ -119,7 +148,7 @@ class SceneGenerator {
     };
   }
 
-  private drawAction(): Actions {
+  private drawAction(frame: number): Actions {
     const {random} = this;
     const note =
       LOW_HIGHLIGHT_NOTE + random.drawInteger(0, this.options.zoneCount - 1);
@@ -135,32 +164,46 @@ class SceneGenerator {
       settings,
       {midi: [NOTE_ON, note, random.drawInteger(1, 127)]},
       {midi: ALL_NOTES_OFF},
-      this.drawTransportAction(),
+      this.drawControlAction(),
+      this.host ? this.drawHostAction(frame) : this.drawStandaloneAction(),
     ]);
   }
 
-  private drawTransportAction(): Actions {
-    const {random} = this;
-    const isBypassed = random.drawBoolean(0.3);
-    const actions: Actions[] = [
-      {play: random.drawBoolean()},
+  private drawControlAction(): Actions {
+    const isOn = this.random.drawBoolean(0.4);
+    return this.random.drawItem<Actions>([
+      {play: isOn},
       {midi: [NOTE_ON, RECALL_NOTE, 100]},
       {midi: ALL_SOUND_OFF},
-      {call: engine => engine.setBypassed(isBypassed)},
-    ];
-    const hostActions: Actions[] = [
-      {host: {beat: random.drawNumber(-4, 64)}},
-      {host: {beat: random.drawInteger(0, 16)}},
-      {host: {bpm: random.drawNumber(40, 300)}},
-      {host: {playing: random.drawBoolean(0.6)}},
-    ];
-    return random.drawItem(
-      this.hasHost ? [...actions, ...hostActions] : actions,
-    );
+      {call: engine => engine.setBypassed(isOn)},
+      {call: engine => engine.setHostParameter('engage', Number(isOn))},
+      {call: engine => engine.restoreState(engine.saveState())},
+    ]);
+  }
+
+  private drawHostAction(frame: number): Actions {
+    const {random} = this;
+    const {beat, bpm} = this.transport.getPosition(frame);
+    const jitterSeconds = random.drawNumber(-1, 1) * MAX_JITTER_SECONDS;
+    const host = random.drawItem([
+      {beat: this.drawBeat()},
+      {beat: beat + (jitterSeconds * bpm) / 60},
+      {bpm: this.drawBpm()},
+      {playing: random.drawBoolean(0.6)},
+    ]);
+    return {host};
+  }
+
+  private drawStandaloneAction(): Actions {
+    const offsetSeconds = this.random.drawItem([-0.01, 0.01]);
+    return this.random.drawItem<Actions>([
+      {call: engine => engine.setDownbeat()},
+      {call: engine => engine.nudgeClock(offsetSeconds)},
+    ]);
   }
 }
 
-/** Returns a dense performance of touches, notes, settings, playback and host changes. */
+/** Returns a dense 48 kHz performance of touches, notes, settings, playback and clock changes. */
 export function createRandomScene(
   seed: number,
   frameCount: number,
@@ -173,24 +216,4 @@ export function createRandomScene(
     ...options,
   });
   return generator.drawScene(frameCount);
-}
-
-export interface WorstCase {
-  value: number;
-  seed: number;
-}
-
-/** Returns the largest result of `measure` over seeds 1 to `seedCount`; NaN counts as largest. */
-export function findWorstCase(
-  seedCount: number,
-  measure: (seed: number) => number,
-): WorstCase {
-  let worstCase = {value: -Infinity, seed: 0};
-  for (let seed = 1; seed <= seedCount; seed++) {
-    const value = measure(seed);
-    if (value > worstCase.value || Number.isNaN(value)) {
-      worstCase = {value, seed};
-    }
-  }
-  return worstCase;
 }

@@ -48,10 +48,12 @@ export function getPeakDifference(
   second: AudioClip,
   startFrame = 0,
 ): number {
-  const channels = first.channels.map((samples, channel) =>
-    samples
-      .map((sample, frame) => sample - second.channels[channel][frame])
-      .subarray(startFrame),
-  );
-  return getPeak({...first, channels});
+  let peak = 0;
+  for (const [channel, samples] of first.channels.entries()) {
+    const otherSamples = second.channels[channel];
+    for (let frame = startFrame; frame < samples.length; frame++) {
+      peak = Math.max(peak, Math.abs(samples[frame] - otherSamples[frame]));
+    }
+  }
+  return peak;
 }
