@@ -32,6 +32,7 @@ void Clock::setSpeed(double sampleRate, double bpm) {
   sampleRate_ = sampleRate;
   bpm_ = bpm;
   framesPerBeat_ = sampleRate_ * 60 / bpm_;
+  beatsPerFrame_ = 1 / framesPerBeat_;
   startSlew(slewBeats_, kFollowSlewRatio);
 }
 
@@ -121,11 +122,11 @@ double Clock::getSeconds() const {
 double Clock::getBeatAt(Frame frame) const {
   const auto elapsedFrames = static_cast<double>(frame - anchorFrame_);
   const double gainedFrames = slewRatio_ * std::clamp(elapsedFrames, 0.0, slewFrames_);
-  return anchorBeat_ + (elapsedFrames + gainedFrames) / framesPerBeat_;
+  return anchorBeat_ + (elapsedFrames + gainedFrames) * beatsPerFrame_;
 }
 
 double Clock::getBeatsPerFrame() const {
-  return (frame_ < getSlewEndFrame() ? 1 + slewRatio_ : 1) / framesPerBeat_;
+  return (frame_ < getSlewEndFrame() ? 1 + slewRatio_ : 1) * beatsPerFrame_;
 }
 
 Frame Clock::getSlewEndFrame() const {
@@ -147,7 +148,7 @@ Frame Clock::findFrame(double beat) const {
 
 GridSpan Clock::findSpan(double divisionBeats) const {
   const double beat = getBeat();
-  const double halfFrameBeats = 0.5 / framesPerBeat_;
+  const double halfFrameBeats = beatsPerFrame_ / 2;
   const GridSpan span = grid_.findSpan(beat + halfFrameBeats, divisionBeats);
   if (span.startBeat <= beat || findFrame(span.startBeat) <= frame_) return span;
   return grid_.findSpan(beat - halfFrameBeats, divisionBeats);

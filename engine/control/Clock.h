@@ -77,6 +77,7 @@ class Clock {
   double sampleRate_ = 48000;
   double bpm_ = 120;
   double framesPerBeat_ = 24000;
+  double beatsPerFrame_ = 1 / framesPerBeat_;
   Grid grid_;
   bool isFollowingBeat_ = false;
   double totalJumpBeats_ = 0;

@@ -78,8 +78,7 @@ VoiceTarget Controller::updateTarget(Deadline& deadline) {
   return sequencer_.getTarget(deadline);
 }
 
-Snapshot Controller::createSnapshot() const {
-  Snapshot snapshot;
+void Controller::fillSnapshot(Snapshot& snapshot) const {
   Status& status = snapshot.status;
   sequencer_.fillStatus(status);
   player_.fillStatus(status);
@@ -92,13 +91,12 @@ Snapshot Controller::createSnapshot() const {
   status.beatsPerBar = clock_.getGrid().beatsPerBar;
   status.isMidiClockLocked = transport_.isMidiClockLocked();
 
-  snapshot.performance = player_.getState();
-  if (const std::optional<PadPoint>& point = sources_.getLatchedPoint()) {
-    snapshot.performance.latchedPoint = LatchedPoint{point->x, point->y};
-  }
+  player_.fillState(snapshot.performance);
+  const std::optional<PadPoint>& latched = sources_.getLatchedPoint();
+  snapshot.performance.latchedPoint =
+      latched ? std::optional(LatchedPoint{latched->x, latched->y}) : std::nullopt;
   snapshot.elapsedBeats = clock_.toElapsedBeats(beat);
   snapshot.hasEverEngaged = sequencer_.hasEverEngaged();
-  return snapshot;
 }
 
 void Controller::syncSettings() {

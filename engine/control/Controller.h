@@ -36,7 +36,7 @@ class Controller {
 
   Frame getCaptureEndFrame() const { return sequencer_.getCaptureEndFrame(); }
   // Describes the last rendered frame.
-  Snapshot createSnapshot() const;
+  void fillSnapshot(Snapshot& snapshot) const;
 
  private:
   void syncSettings();

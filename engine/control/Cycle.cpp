@@ -43,7 +43,7 @@ void Cycle::setRateFromLine(CycleRate rate, const GridSpan& span) {
 
 void Cycle::scheduleWrap() {
   // Rounding can leave the phase at 1 on the frame before a wrap; the increment must stay positive.
-  constexpr double kMaxPhase = 1 - 1e-12;
+  constexpr double kMaxPhase = 1 - 1e-11;
   phase_ = std::min(phase_, kMaxPhase);
   if (!isQuantized()) {
     const double lengthFrames = getLengthFrames();
@@ -77,7 +77,7 @@ double Cycle::getPhaseAt(Frame frame) const {
 }
 
 Envelope Cycle::getEnvelope() const {
-  return {settings_.getEnvelopeShape(), frame_, phase_, phaseIncrement_, phaseStepCount_};
+  return {settings_.getEnvelopeShape(), {frame_, phase_, phaseIncrement_, phaseStepCount_}};
 }
 
 double Cycle::getGridPhase() const {

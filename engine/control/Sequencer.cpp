@@ -25,8 +25,10 @@ void Sequencer::updateState(const std::optional<PadPoint>& driver, const Timelin
     presses_.acknowledgePoint(driver.has_value());
   }
   presses_.handleUpdateEnd();
-  if (!isEngaged_) return;
-
+  if (!isEngaged_) {
+    idleRate_ = applyCap(CycleRate::fromPad(followedPoint_.x, settings_));
+    return;
+  }
   refreshCapture(events);
   cycle_.scheduleWrap();
   updateRoll(events);
@@ -212,8 +214,7 @@ void Sequencer::fillStatus(Status& status) const {
   constexpr std::array kSourceIndices = {0, 1, 1, 2};
   const Frame frame = std::max(updateFrame_, clock_.getFrame() - 1);
   const PadPoint point = followedPoint_.advanceFrames(static_cast<double>(frame - updateFrame_));
-  const CycleRate rate =
-      isEngaged_ ? cycle_.getRate() : applyCap(CycleRate::fromPad(point.x, settings_));
+  const CycleRate rate = isEngaged_ ? cycle_.getRate() : idleRate_;
   status.x = point.x;
   status.y = point.y;
   status.sourceIndex = kSourceIndices[static_cast<std::size_t>(point.source)];

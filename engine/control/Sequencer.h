@@ -66,6 +66,8 @@ class Sequencer {
   // Differs from followedPoint_ while a new engage waits and the previous one finishes its cycle.
   PadPoint soundingPoint_;
   CycleRate uncappedRate_;
+  // While disengaged, the rate that followedPoint_ would have.
+  CycleRate idleRate_;
   std::optional<PendingChange> pendingChange_;
   std::optional<double> caughtLineBeat_;
   // Set during an update if the roll's repeat begins again, to the frame on which it begins.

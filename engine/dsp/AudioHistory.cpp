@@ -1,5 +1,6 @@
 #include "dsp/AudioHistory.h"
 
+#include <bit>
 #include <cmath>
 
 namespace gatefold {
@@ -8,37 +9,54 @@ namespace {
 // A read head runs past its slice, or outlives its capture, by less than this.
 constexpr double kMarginSeconds = 0.02;
 
-// Products of samples within these bounds and a gain are neither denormal nor infinite.
-constexpr float kMinMagnitude = 1e-20F;
-constexpr float kMaxMagnitude = 1e30F;
+// Input is copied four vectors at a time, so that the running peak is not a dependency of each.
+constexpr int kGroupFrames = 4 * kLaneCount;
 
-// Copies `count` samples, padded with zeros to whole vectors. Returns the peak of each lane.
+// Products of samples within these bounds and a gain are neither denormal nor infinite.
+constexpr auto kMinMagnitudeBits = std::bit_cast<std::uint32_t>(1e-20F);
+constexpr auto kMaxMagnitudeBits = std::bit_cast<std::uint32_t>(1e30F);
+
+// Copies one vector, with samples outside the bounds replaced by 0. Returns the input's magnitudes.
+FloatVector copySanitizedVector(const float* input, float* output) {
+  const auto bits = reinterpret_cast<BitsVector>(loadVector(input));
+  const BitsVector magnitudeBits = bits & 0x7FFFFFFF;
+  // Magnitudes order as their bits do, and the subtraction wraps those under the minimum.
+  const auto isValid = magnitudeBits - kMinMagnitudeBits < kMaxMagnitudeBits - kMinMagnitudeBits;
+  storeVector(output, reinterpret_cast<FloatVector>(bits & reinterpret_cast<BitsVector>(isValid)));
+  return reinterpret_cast<FloatVector>(magnitudeBits);
+}
+
+// Copies `count` samples, padded with zeros to whole groups. Returns the peak of each lane.
 FloatVector copySanitized(const float* input, int count, float* output) {
   FloatVector peaks{};
-  const auto sanitizeVector = [&peaks](FloatVector samples) {
-    const auto bits = reinterpret_cast<IntVector>(samples);
-    const IntVector magnitudeBits = bits & 0x7FFFFFFF;
-    const auto magnitudes = reinterpret_cast<FloatVector>(magnitudeBits);
-    const IntVector isValid = (magnitudes > kMinMagnitude) & (magnitudes < kMaxMagnitude);
-    peaks = getMaximum(peaks, reinterpret_cast<FloatVector>(magnitudeBits & isValid));
-    return reinterpret_cast<FloatVector>(bits & isValid);
+  const auto copyGroup = [&peaks](const float* source, float* destination) {
+    FloatVector groupPeaks = copySanitizedVector(source, destination);
+    for (int i = kLaneCount; i < kGroupFrames; i += kLaneCount) {
+      groupPeaks = getMaximum(groupPeaks, copySanitizedVector(source + i, destination + i));
+    }
+    peaks = getMaximum(peaks, groupPeaks);
   };
   int index = 0;
-  for (; index + kLaneCount <= count; index += kLaneCount) {
-    storeVector(output + index, sanitizeVector(loadVector(input + index)));
-  }
+  for (; index + kGroupFrames <= count; index += kGroupFrames)
+    copyGroup(input + index, output + index);
   if (index < count) {
-    std::array<float, kLaneCount> remainder{};
+    std::array<float, kGroupFrames> remainder{};
     std::copy(input + index, input + count, remainder.begin());
-    storeVector(output + index, sanitizeVector(loadVector(remainder.data())));
+    copyGroup(remainder.data(), output + index);
   }
   return peaks;
 }
 
 }  // namespace
 
-void AudioHistory::prepare(double sampleRate, int channelCount, Frame frame) {
-  *this = {};
+void AudioHistory::prepare(double sampleRate, int channelCount) {
+  if (sampleRate != sampleRate_ || channelCount != channelCount_)
+    allocateRings(sampleRate, channelCount);
+  clearAudio();
+}
+
+void AudioHistory::allocateRings(double sampleRate, int channelCount) {
+  sampleRate_ = sampleRate;
   channelCount_ = channelCount;
   maxSliceFrames_ = static_cast<int>(std::ceil(kMaxRollSeconds * sampleRate));
   marginFrames_ = static_cast<int>(std::ceil(kMarginSeconds * sampleRate));
@@ -47,34 +65,27 @@ void AudioHistory::prepare(double sampleRate, int channelCount, Frame frame) {
   // without any further archiving.
   archiveAgeFrames_ = 2 * maxSliceFrames_ + 2 * marginFrames_;
   recentAgeFrames_ = archiveAgeFrames_ + marginFrames_ + kMaxSegmentFrames;
-  for (int channel = 0; channel < channelCount; ++channel) {
-    recent_[channel] = MirroredRing(roundUpToVectors(recentAgeFrames_ + kLaneCount));
-    archive_[channel] = MirroredRing(maxSliceFrames_ + 2 * marginFrames_);
-  }
-  firstFrame_ = frame;
-  endFrame_ = frame;
+  recent_ = MirroredRing(recentAgeFrames_ + kGroupFrames, channelCount);
+  archive_ = MirroredRing(maxSliceFrames_ + 2 * marginFrames_, channelCount);
 }
 
 float AudioHistory::appendInput(const ChannelPointers& input, int frameCount) {
   FloatVector peaks{};
-  for (int channel = 0; channel < channelCount_; ++channel) {
-    recent_[channel].writeSamples(endFrame_, roundUpToVectors(frameCount), [&](float* destination) {
-      peaks = getMaximum(peaks, copySanitized(input[channel], frameCount, destination));
-    });
-  }
+  const int paddedCount = roundUpToMultiple(frameCount, kGroupFrames);
+  recent_.writeSamples(endFrame_, paddedCount, [&](int channel, float* destination) {
+    peaks = getMaximum(peaks, copySanitized(input[channel], frameCount, destination));
+  });
   archiveHeldFrames(endFrame_ - archiveAgeFrames_, endFrame_ + frameCount - archiveAgeFrames_);
   endFrame_ += frameCount;
-  return std::max({peaks[0], peaks[1], peaks[2], peaks[3]});
+  return std::min(1.0F, std::max({peaks[0], peaks[1], peaks[2], peaks[3]}));
 }
 
 void AudioHistory::clearAudio() {
   // A read that begins before firstFrame_ and ends after it sees at most one segment of old audio.
   firstFrame_ = endFrame_;
-  for (int channel = 0; channel < channelCount_; ++channel) {
-    recent_[channel].writeSamples(
-        firstFrame_ - kMaxSegmentFrames, kMaxSegmentFrames,
-        [](float* destination) { std::fill_n(destination, kMaxSegmentFrames, 0.0F); });
-  }
+  recent_.writeSamples(
+      firstFrame_ - kMaxSegmentFrames, kMaxSegmentFrames,
+      [](int, float* destination) { std::fill_n(destination, kMaxSegmentFrames, 0.0F); });
 }
 
 void AudioHistory::holdAudio(Frame endFrame) {
@@ -83,10 +94,10 @@ void AudioHistory::holdAudio(Frame endFrame) {
   heldEndFrame_ = endFrame + marginFrames_;
 }
 
-const float* AudioHistory::getSamples(int channel, Frame startFrame) const {
-  if (startFrame + kMaxSegmentFrames <= firstFrame_) return kSilence.data();
+ChannelPointers AudioHistory::getSamples(Frame startFrame) const {
+  if (startFrame + kMaxSegmentFrames <= firstFrame_) return {kSilence.data(), kSilence.data()};
   const bool isRecent = startFrame >= endFrame_ - recentAgeFrames_;
-  return (isRecent ? recent_ : archive_)[channel].getSamples(startFrame);
+  return (isRecent ? recent_ : archive_).getSamples(startFrame);
 }
 
 void AudioHistory::archiveHeldFrames(Frame startFrame, Frame endFrame) {
@@ -94,11 +105,10 @@ void AudioHistory::archiveHeldFrames(Frame startFrame, Frame endFrame) {
   endFrame = std::min(endFrame, heldEndFrame_);
   if (startFrame >= endFrame) return;
   const auto count = static_cast<int>(endFrame - startFrame);
-  for (int channel = 0; channel < channelCount_; ++channel) {
-    archive_[channel].writeSamples(startFrame, count, [&](float* destination) {
-      std::copy_n(recent_[channel].getSamples(startFrame), count, destination);
-    });
-  }
+  const ChannelPointers samples = recent_.getSamples(startFrame);
+  archive_.writeSamples(startFrame, count, [&](int channel, float* destination) {
+    std::copy_n(samples[channel], count, destination);
+  });
 }
 
 }  // namespace gatefold

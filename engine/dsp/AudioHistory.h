@@ -1,7 +1,5 @@
 #pragma once
 
-#include <array>
-
 #include "dsp/MirroredRing.h"
 
 namespace gatefold {
@@ -15,11 +13,12 @@ inline constexpr double kMaxRollSeconds = 2.005;
 // overwritten; each write then moves as many held frames to the archive as it adds to the ring.
 class AudioHistory {
  public:
-  // Allocates. All audio before `frame` is silence.
-  void prepare(double sampleRate, int channelCount, Frame frame);
+  // Clears the audio, and allocates if the format changes.
+  void prepare(double sampleRate, int channelCount);
   int getChannelCount() const { return channelCount_; }
 
-  // Appends `input`, with non-finite and denormal samples replaced by 0. Returns its peak.
+  // Appends `input`, with non-finite and denormal samples replaced by 0. Returns its peak, at
+  // most 1.
   float appendInput(const ChannelPointers& input, int frameCount);
   // Makes all audio appended so far read as silence.
   void clearAudio();
@@ -27,14 +26,17 @@ class AudioHistory {
   // the future. The audio held before stays readable for as long as it can still be fading out.
   void holdAudio(Frame endFrame);
 
-  // Returns kMaxSegmentFrames samples. Those that are neither recent nor held are arbitrary.
-  const float* getSamples(int channel, Frame startFrame) const;
+  // Returns kMaxSegmentFrames frames. Those that are neither recent nor held are arbitrary. Mono is
+  // returned as two equal channels, so that the effect has one loop for both formats.
+  ChannelPointers getSamples(Frame startFrame) const;
 
  private:
+  void allocateRings(double sampleRate, int channelCount);
   void archiveHeldFrames(Frame startFrame, Frame endFrame);
 
-  std::array<MirroredRing, kMaxChannelCount> recent_;
-  std::array<MirroredRing, kMaxChannelCount> archive_;
+  MirroredRing recent_;
+  MirroredRing archive_;
+  double sampleRate_ = 0;
   int channelCount_ = 0;
   int maxSliceFrames_ = 0;
   int marginFrames_ = 0;

@@ -3,57 +3,55 @@
 namespace gatefold {
 namespace {
 
-// The ramp is linear in time, so over a short span ramp^exponent equals its Taylor polynomial about
-// the span's center, and one std::pow serves the whole span. With these widths, six terms keep the
-// error under 2e-6 for every exponent from 1/8 to 8.
-constexpr std::size_t kTermCount = 6;
-constexpr double kMaxSpanWidth = 0.1;
+// With these limits, the polynomial is within 1e-5 for every exponent from 1/8 to 8.
+constexpr double kMaxSpanWidth = 0.2;
 // The ramp's largest value in a span over its smallest. Spans shrink towards the singularity at 0.
-constexpr double kMaxSpanRatio = 1.5;
+constexpr double kMaxSpanRatio = 2;
 
-void renderSpan(double firstRamp, double rampStep, double exponent, int count, float* levels) {
-  const double centerIndex = (count - 1) / 2.0;
-  const double centerRamp = firstRamp + rampStep * centerIndex;
-  const double relativeStep = count > 1 ? rampStep / centerRamp : 0;
-  const double centerLevel = std::pow(centerRamp, exponent);
-  std::array<float, kTermCount> coefficients;
-  double binomialTerm = 1;
-  for (std::size_t n = 0; n < kTermCount; ++n) {
-    coefficients[n] = static_cast<float>(centerLevel * binomialTerm);
-    const auto order = static_cast<double>(n);
-    binomialTerm *= relativeStep * (exponent - order) * (1 / (order + 1));
-  }
-  fillPolynomial(coefficients, static_cast<float>(-centerIndex), count, levels);
-}
-
-// Renders `count` frames of one rise or one fall.
-void renderSlope(double firstRamp, double rampStep, double exponent, int count, float* levels) {
-  const double relativeWidth = rampStep > 0 ? kMaxSpanRatio - 1 : 1 - 1 / kMaxSpanRatio;
-  const double framesPerUnit = 1 / std::abs(rampStep);
-  for (int index = 0; index < count;) {
-    const double ramp = std::max(0.0, firstRamp + rampStep * index);
-    const double maxFrames = 1 + std::min(kMaxSpanWidth, ramp * relativeWidth) * framesPerUnit;
-    const auto spanCount = static_cast<int>(std::min<double>(count - index, maxFrames));
-    renderSpan(ramp, rampStep, exponent, spanCount, levels + index);
-    index += spanCount;
-  }
-}
+// A lower level is inaudible, and its coefficients could be denormal.
+constexpr float kMinLevel = 1e-12F;
 
 }  // namespace
 
-void Envelope::render(Segment segment, SegmentBuffer& levels) const {
-  const int count = roundUpToVectors(segment.frameCount);
-  for (int index = 0; index < count;) {
-    const auto elapsedFrames = static_cast<double>(segment.startFrame + index - anchorFrame);
-    const double cycles = anchorPhase + elapsedFrames * phaseIncrement;
-    const double phase = cycles - std::floor(cycles);
-    const bool isRising = phase < shape.rise;
-    const double rampPerPhase = 1 / (isRising ? shape.rise : shape.rise - 1);
-    const double ramp = (isRising ? phase : phase - 1) * rampPerPhase;
-    const double framesToCorner = ((isRising ? shape.rise : 1) - phase) / phaseIncrement;
-    const auto slopeCount = static_cast<int>(std::min<double>(count - index, framesToCorner + 1));
-    renderSlope(ramp, phaseIncrement * rampPerPhase, shape.exponent, slopeCount, &levels[index]);
-    index += slopeCount;
+void Envelope::render(Segment segment, SegmentBuffer& levels) {
+  // The last span can end inside the last vector, whose other lanes must still be numbers.
+  storeVector(&levels[segment.frameCount], FloatVector{});
+  for (int index = 0; index < segment.frameCount;) {
+    const Frame frame = segment.startFrame + index;
+    if (frame >= spanEndFrame_) beginSpan(frame);
+    const auto count =
+        static_cast<int>(std::min<Frame>(segment.frameCount - index, spanEndFrame_ - frame));
+    const float firstVariable = static_cast<float>(frame - spanStartFrame_) * variableStep_ - 1;
+    fillPolynomial(coefficients_, firstVariable, variableStep_, count, &levels[index]);
+    index += count;
+  }
+}
+
+void Envelope::beginSpan(Frame frame) {
+  const double cycles =
+      phase_.anchorPhase + static_cast<double>(frame - phase_.anchorFrame) * phase_.increment;
+  const double phase = cycles - std::floor(cycles);
+  const bool isRising = phase < shape_.rise;
+  const double phasePerRamp = isRising ? shape_.rise : shape_.rise - 1;
+  const double firstRamp = (isRising ? phase : phase - 1) / phasePerRamp;
+  const double width = isRising ? std::min(firstRamp * (kMaxSpanRatio - 1), 1 - firstRamp)
+                                : firstRamp * (1 - 1 / kMaxSpanRatio);
+  const double framesPerRamp = std::abs(phasePerRamp) / phase_.increment;
+  const auto stepCount = static_cast<Frame>(std::min(width, kMaxSpanWidth) * framesPerRamp);
+  const double halfWidth = static_cast<double>(stepCount) * (phase_.increment / phasePerRamp / 2);
+  const double centerRamp = firstRamp + halfWidth;
+  spanStartFrame_ = frame;
+  spanEndFrame_ = frame + stepCount + 1;
+  variableStep_ = stepCount > 0 ? 2 / static_cast<float>(stepCount) : 0;
+
+  const auto exponent = static_cast<float>(shape_.exponent);
+  const auto relativeHalfWidth = static_cast<float>(stepCount > 0 ? halfWidth / centerRamp : 0);
+  const float centerLevel = std::max(std::pow(static_cast<float>(centerRamp), exponent), kMinLevel);
+  float binomialTerm = 1;
+  for (std::size_t n = 0; n < kTermCount; ++n) {
+    coefficients_[n] = centerLevel * binomialTerm;
+    const auto order = static_cast<float>(n);
+    binomialTerm *= relativeHalfWidth * (exponent - order) * (1 / (order + 1));
   }
 }
 

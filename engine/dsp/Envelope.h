@@ -19,16 +19,41 @@ struct EnvelopeShape {
   bool operator==(const EnvelopeShape&) const = default;
 };
 
-// The repeating envelope ramp^exponent, where the ramp goes from 0 to 1 and back once per cycle.
-struct Envelope {
-  EnvelopeShape shape;
+// A phase that advances at a constant speed and wraps at 1.
+struct PhaseRamp {
   Frame anchorFrame = 0;
   double anchorPhase = 0;
-  double phaseIncrement = 1;  // Per frame; positive.
+  double increment = 1;  // Per frame; positive.
   // Differs from its predecessor's if the phase does not continue it.
-  std::uint32_t phaseStepCount = 0;
+  std::uint32_t stepCount = 0;
+};
 
-  void render(Segment segment, SegmentBuffer& levels) const;
+// The repeating envelope ramp^exponent, where the ramp goes from 0 to 1 and back once per cycle.
+//
+// The ramp is linear in time, so over a span the envelope equals its Taylor polynomial about the
+// span's center, and one std::pow serves the whole span.
+class Envelope {
+ public:
+  Envelope() = default;
+  Envelope(EnvelopeShape shape, PhaseRamp phase) : shape_(shape), phase_(phase) {}
+
+  const EnvelopeShape& getShape() const { return shape_; }
+  const PhaseRamp& getPhase() const { return phase_; }
+  // Segments must be consecutive.
+  void render(Segment segment, SegmentBuffer& levels);
+
+ private:
+  static constexpr std::size_t kTermCount = 7;
+
+  void beginSpan(Frame frame);
+
+  EnvelopeShape shape_;
+  PhaseRamp phase_;
+  Frame spanStartFrame_ = 0;
+  Frame spanEndFrame_ = 0;
+  // The polynomial's variable goes from -1 to 1 over the span, so no coefficient underflows.
+  float variableStep_ = 0;
+  std::array<float, kTermCount> coefficients_{};
 };
 
 }  // namespace gatefold

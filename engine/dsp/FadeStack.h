@@ -48,7 +48,7 @@ class FadeStack {
   // `renderLayer(layer, buffers)` returns a layer's samples, which need not be in `buffers`.
   template <typename RenderLayer>
   ChannelPointers mixLayers(Segment segment, int channelCount, ChannelBuffers& buffers,
-                            RenderLayer renderLayer) const {
+                            RenderLayer renderLayer) {
     ChannelPointers mix = renderLayer(entries_[0].layer, buffers);
     for (int index = 1; index < size_; ++index) {
       ChannelBuffers layerBuffers;

@@ -26,10 +26,6 @@ void Glide::setTarget(Frame frame, double value, double slope) {
   offsetCubic_ = (2 * offset + offsetSlope * length) / (length * length * length);
 }
 
-bool Glide::isSettledAt(Frame frame, double value) const {
-  return frame >= offsetEndFrame_ && targetSlope_ == 0 && targetValue_ == value;
-}
-
 void Glide::render(Segment segment, SegmentBuffer& output) const {
   const auto slope = static_cast<float>(targetSlope_);
   const auto glideCount = static_cast<int>(
@@ -37,15 +33,11 @@ void Glide::render(Segment segment, SegmentBuffer& output) const {
   if (glideCount > 0) {
     fillPolynomial<4>({static_cast<float>(getTarget(offsetEndFrame_)), slope,
                        static_cast<float>(offsetQuadratic_), static_cast<float>(offsetCubic_)},
-                      static_cast<float>(segment.startFrame - offsetEndFrame_), glideCount,
+                      static_cast<float>(segment.startFrame - offsetEndFrame_), 1, glideCount,
                       output.data());
   }
-  fillPolynomial<2>({static_cast<float>(getTarget(segment.startFrame + glideCount)), slope}, 0,
+  fillPolynomial<2>({static_cast<float>(getTarget(segment.startFrame + glideCount)), slope}, 0, 1,
                     roundUpToVectors(segment.frameCount) - glideCount, &output[glideCount]);
-}
-
-double Glide::getTarget(Frame frame) const {
-  return targetValue_ + targetSlope_ * static_cast<double>(frame - targetFrame_);
 }
 
 }  // namespace gatefold

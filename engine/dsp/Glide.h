@@ -17,13 +17,19 @@ class Glide {
 
   // The target is `value` on `frame` and changes by `slope` per frame.
   void setTarget(Frame frame, double value, double slope = 0);
-  bool isSettledAt(Frame frame, double value) const;
+  double getTarget(Frame frame) const {
+    return targetValue_ + targetSlope_ * static_cast<double>(frame - targetFrame_);
+  }
+  double getTargetSlope() const { return targetSlope_; }
+  // Tells whether the output equals the target from `frame` on.
+  bool isSettled(Frame frame) const { return frame >= offsetEndFrame_; }
+  bool isSettledAt(Frame frame, double value) const {
+    return isSettled(frame) && targetSlope_ == 0 && targetValue_ == value;
+  }
   // The output may pass the range of its targets slightly.
   void render(Segment segment, SegmentBuffer& output) const;
 
  private:
-  double getTarget(Frame frame) const;
-
   int glideFrames_ = 1;
   Frame targetFrame_ = 0;
   double targetValue_ = 0;

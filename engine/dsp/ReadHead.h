@@ -22,28 +22,22 @@ class ReadHead {
   ChannelPointers readSamples(const AudioHistory& history, Segment segment,
                               ChannelBuffers& buffers) const {
     const Frame position = getPosition(segment.startFrame);
+    if (!isReversed_) return history.getSamples(position);
+
     const int count = roundUpToVectors(segment.frameCount);
-    ChannelPointers samples = getPointers(buffers);
-    for (int channel = 0; channel < history.getChannelCount(); ++channel) {
-      if (isReversed_) {
-        copyReversed(history.getSamples(channel, position + 1 - count), count, buffers[channel]);
-      } else {
-        samples[channel] = history.getSamples(channel, position);
+    const ChannelPointers forward = history.getSamples(position + 1 - count);
+    for (int i = 0; i < count; i += kLaneCount) {
+      for (int channel = 0; channel < kMaxChannelCount; ++channel) {
+        const FloatVector samples = loadVector(forward[channel] + count - kLaneCount - i);
+        storeVector(&buffers[channel][i], __builtin_shufflevector(samples, samples, 3, 2, 1, 0));
       }
     }
-    return samples;
+    return getPointers(buffers);
   }
 
   bool operator==(const ReadHead&) const = default;
 
  private:
-  static void copyReversed(const float* input, int count, SegmentBuffer& output) {
-    for (int i = 0; i < count; i += kLaneCount) {
-      const FloatVector samples = loadVector(input + count - kLaneCount - i);
-      storeVector(&output[i], __builtin_shufflevector(samples, samples, 3, 2, 1, 0));
-    }
-  }
-
   Frame origin_ = 0;  // The position on frame 0.
   bool isReversed_ = false;
 };

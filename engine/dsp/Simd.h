@@ -9,13 +9,17 @@ namespace gatefold {
 
 // GCC and Clang compile these types to NEON, SSE and WebAssembly SIMD.
 using FloatVector = float __attribute__((vector_size(16)));
-using IntVector = std::int32_t __attribute__((vector_size(16)));
+using BitsVector = std::uint32_t __attribute__((vector_size(16)));
 
 inline constexpr int kLaneCount = 4;
 inline constexpr FloatVector kLaneIndices = {0, 1, 2, 3};
 
+constexpr int roundUpToMultiple(int count, int factor) {
+  return (count + factor - 1) / factor * factor;
+}
+
 constexpr int roundUpToVectors(int count) {
-  return (count + kLaneCount - 1) / kLaneCount * kLaneCount;
+  return roundUpToMultiple(count, kLaneCount);
 }
 
 inline FloatVector broadcast(float value) {
@@ -36,6 +40,7 @@ inline FloatVector getMinimum(FloatVector a, FloatVector b) {
   return b < a ? b : a;
 }
 
+// Returns `a` where `b` is NaN.
 inline FloatVector getMaximum(FloatVector a, FloatVector b) {
   return a < b ? b : a;
 }
@@ -52,14 +57,14 @@ FloatVector evaluatePolynomial(const std::array<float, TermCount>& coefficients,
   return sum;
 }
 
-// Writes the polynomial at firstX, firstX + 1, ... for `count` rounded up to whole vectors.
+// Writes the polynomial at firstX, firstX + xStep, ... for `count` rounded up to whole vectors.
 template <std::size_t TermCount>
-void fillPolynomial(std::array<float, TermCount> coefficients, float firstX, int count,
+void fillPolynomial(std::array<float, TermCount> coefficients, float firstX, float xStep, int count,
                     float* output) {
-  FloatVector x = kLaneIndices + firstX;
+  FloatVector x = kLaneIndices * xStep + firstX;
   for (int i = 0; i < count; i += kLaneCount) {
     storeVector(output + i, evaluatePolynomial(coefficients, x));
-    x += float{kLaneCount};
+    x += xStep * kLaneCount;
   }
 }
 

@@ -1,6 +1,36 @@
 #include "dsp/Voice.h"
 
+#include <utility>
+
 namespace gatefold {
+namespace {
+
+struct GainInputs {
+  ChannelPointers live;
+  ChannelPointers wet;
+  const float* levels;
+  int frameCount;
+};
+
+struct GainControls {
+  FloatVector depth;
+  FloatVector mix;
+};
+
+// `getControls(index)` is called once for each vector, in order. `output` may hold `inputs.wet`.
+template <typename GetControls>
+void applyGain(GainInputs inputs, ChannelBuffers& output, GetControls getControls) {
+  for (int i = 0; i < inputs.frameCount; i += kLaneCount) {
+    const auto [depth, mix] = getControls(i);
+    const FloatVector gain = clampToUnitRange(1 - depth * (1 - loadVector(inputs.levels + i)));
+    for (int channel = 0; channel < kMaxChannelCount; ++channel) {
+      storeVector(&output[channel][i], loadVector(inputs.wet[channel] + i) * (gain * mix) +
+                                           loadVector(inputs.live[channel] + i) * (1 - mix));
+    }
+  }
+}
+
+}  // namespace
 
 Voice::Voice(const VoiceTarget& target, Frame frame, int glideFrames)
     : id_(target.voiceId),
@@ -21,9 +51,9 @@ void Voice::followTarget(const VoiceTarget& target, Frame frame) {
 void Voice::followEnvelope(const VoiceTarget& target, Frame frame) {
   envelopes_.removeCoveredLayers(frame);
   Envelope& sounding = envelopes_.getTop();
-  if (sounding.phaseStepCount != target.envelope.phaseStepCount) {
+  if (sounding.getPhase().stepCount != target.envelope.getPhase().stepCount) {
     envelopes_.pushLayer(target.envelope, {frame, target.fadeFrames});
-  } else if (sounding.shape != target.envelope.shape) {
+  } else if (sounding.getShape() != target.envelope.getShape()) {
     envelopes_.pushLayer(target.envelope, {frame, glideFrames_});
   } else {
     sounding = target.envelope;
@@ -35,41 +65,38 @@ Frame Voice::findNextFadeEnd() const {
 }
 
 ChannelPointers Voice::render(const AudioHistory& history, Segment segment,
-                              ChannelBuffers& buffers) const {
-  const ChannelPointers live = ReadHead().readSamples(history, segment, buffers);
+                              ChannelBuffers& buffers) {
+  const ChannelPointers live = history.getSamples(segment.startFrame);
   if (id_ == kDryVoiceId) return live;
 
+  const auto renderEnvelope = [&](Envelope& envelope, ChannelBuffers& output) {
+    envelope.render(segment, output[0]);
+    return getPointers(output);
+  };
+  const auto renderHead = [&](const ReadHead& head, ChannelBuffers& output) {
+    return head.readSamples(history, segment, output);
+  };
   ChannelBuffers levelBuffers;
-  const float* const levels = envelopes_.mixLayers(
-      segment, 1, levelBuffers, [&](const Envelope& envelope, ChannelBuffers& output) {
-        envelope.render(segment, output[0]);
-        return getPointers(output);
-      })[0];
-  SegmentBuffer depths;
-  SegmentBuffer mixes;
-  depth_.render(segment, depths);
-  mix_.render(segment, mixes);
+  const GainInputs inputs{live, heads_.mixLayers(segment, kMaxChannelCount, buffers, renderHead),
+                          envelopes_.mixLayers(segment, 1, levelBuffers, renderEnvelope)[0],
+                          segment.frameCount};
 
-  SegmentBuffer wetGains;
-  SegmentBuffer dryGains;
-  for (int i = 0; i < segment.frameCount; i += kLaneCount) {
-    const FloatVector gain = 1 - loadVector(&depths[i]) * (1 - loadVector(levels + i));
-    const FloatVector mix = clampToUnitRange(loadVector(&mixes[i]));
-    storeVector(&wetGains[i], clampToUnitRange(gain) * mix);
-    storeVector(&dryGains[i], 1 - mix);
-  }
-
-  const ChannelPointers wet = heads_.mixLayers(segment, history.getChannelCount(), buffers,
-                                               [&](const ReadHead& head, ChannelBuffers& output) {
-                                                 return head.readSamples(history, segment, output);
-                                               });
-  for (int channel = 0; channel < history.getChannelCount(); ++channel) {
-    const float* const wetSamples = wet[channel];
-    const float* const liveSamples = live[channel];
-    for (int i = 0; i < segment.frameCount; i += kLaneCount) {
-      storeVector(&buffers[channel][i], loadVector(wetSamples + i) * loadVector(&wetGains[i]) +
-                                            loadVector(liveSamples + i) * loadVector(&dryGains[i]));
-    }
+  if (depth_.isSettled(segment.startFrame) && mix_.isSettled(segment.startFrame)) {
+    const auto slope = static_cast<float>(depth_.getTargetSlope());
+    const FloatVector mix = broadcast(static_cast<float>(mix_.getTarget(segment.startFrame)));
+    FloatVector depth =
+        static_cast<float>(depth_.getTarget(segment.startFrame)) + kLaneIndices * slope;
+    applyGain(inputs, buffers, [&](int) {
+      return GainControls{std::exchange(depth, depth + slope * kLaneCount), mix};
+    });
+  } else {
+    SegmentBuffer depths;
+    SegmentBuffer mixes;
+    depth_.render(segment, depths);
+    mix_.render(segment, mixes);
+    applyGain(inputs, buffers, [&](int index) {
+      return GainControls{loadVector(&depths[index]), clampToUnitRange(loadVector(&mixes[index]))};
+    });
   }
   return getPointers(buffers);
 }

@@ -18,8 +18,7 @@ class Voice {
   // Starts a fade or a glide for each part of `target` that does not continue the present sound.
   void followTarget(const VoiceTarget& target, Frame frame);
   Frame findNextFadeEnd() const;
-  ChannelPointers render(const AudioHistory& history, Segment segment,
-                         ChannelBuffers& buffers) const;
+  ChannelPointers render(const AudioHistory& history, Segment segment, ChannelBuffers& buffers);
 
  private:
   void followEnvelope(const VoiceTarget& target, Frame frame);

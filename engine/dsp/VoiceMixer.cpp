@@ -16,12 +16,11 @@ Frame VoiceMixer::followTarget(const VoiceTarget& target, Frame frame) {
 }
 
 ChannelPointers VoiceMixer::render(const ChannelPointers& input, const AudioHistory& history,
-                                   Segment segment, ChannelBuffers& buffers) const {
+                                   Segment segment, ChannelBuffers& buffers) {
   if (!voices_.isFading() && voices_.getTop().getId() == kDryVoiceId) return input;
-  return voices_.mixLayers(segment, history.getChannelCount(), buffers,
-                           [&](const Voice& voice, ChannelBuffers& output) {
-                             return voice.render(history, segment, output);
-                           });
+  return voices_.mixLayers(
+      segment, kMaxChannelCount, buffers,
+      [&](Voice& voice, ChannelBuffers& output) { return voice.render(history, segment, output); });
 }
 
 }  // namespace gatefold

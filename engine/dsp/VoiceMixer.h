@@ -14,7 +14,7 @@ class VoiceMixer {
   Frame followTarget(const VoiceTarget& target, Frame frame);
   // `history` must already hold `input`. While disengaged, returns `input` itself.
   ChannelPointers render(const ChannelPointers& input, const AudioHistory& history, Segment segment,
-                         ChannelBuffers& buffers) const;
+                         ChannelBuffers& buffers);
 
  private:
   int glideFrames_ = 1;

@@ -12,7 +12,7 @@ constexpr float kMinLevel = 1e-6F;
 void BlockProcessor::prepare(double sampleRate, int channelCount) {
   controller_.setSampleRate(sampleRate);
   controller_.handleHistoryCleared();
-  history_.prepare(sampleRate, channelCount, getFrame());
+  history_.prepare(sampleRate, channelCount);
   inputSelector_.prepare(sampleRate, channelCount);
   mixer_ = VoiceMixer(sampleRate);
   levelDecayPerFrame_ = static_cast<float>(1 / (kLevelDecaySeconds * sampleRate));
@@ -57,10 +57,11 @@ void BlockProcessor::applyParameter(std::int64_t frameOffset, ParameterId id, do
 
 void BlockProcessor::endBlock() {
   renderUntil(block_.frameCount);
-  Snapshot snapshot = controller_.createSnapshot();
+  Snapshot& snapshot = shared_.snapshots.getWriteSlot();
+  controller_.fillSnapshot(snapshot);
   snapshot.status.inputLevel = inputLevel_;
   snapshot.status.renderedFrameCount = static_cast<double>(getFrame());
-  shared_.snapshots.writeValue(snapshot);
+  shared_.snapshots.publishValue();
 }
 
 void BlockProcessor::renderUntil(std::int64_t frameOffset) {

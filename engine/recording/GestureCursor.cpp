@@ -8,7 +8,7 @@ namespace gatefold {
 namespace {
 
 // A swept frequency is held for this long at its mean, which keeps the phase of a continuous sweep.
-constexpr Frame kSweepStepFrames = 128;
+constexpr Frame kSweepStepFrames = 256;
 
 // A ramp is evaluated this far ahead, so that an edge that it reaches on a line is crossed there.
 constexpr double kEdgeLeadBeats = 1e-9;

@@ -81,10 +81,11 @@ void Player::advancePlayback(TimelineEvents& events, Deadline& deadline) {
   }
 }
 
-PerformanceState Player::getState() const {
+void Player::fillState(PerformanceState& state) const {
   const bool isSelectionPlaying = isPlaying() && !isWaiting_;
-  return {restoreCount_, std::nullopt, isPlayOn(),
-          isSelectionPlaying ? std::optional(startBeat_) : std::nullopt};
+  state.restoreCount = restoreCount_;
+  state.isPlayOn = isPlayOn();
+  state.playbackStartBeat = isSelectionPlaying ? std::optional(startBeat_) : std::nullopt;
 }
 
 void Player::fillStatus(Status& status) const {

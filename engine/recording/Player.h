@@ -41,8 +41,8 @@ class Player {
 
   bool isPlaying() const { return cursor_.getGesture() != nullptr; }
   bool isPlayOn() const { return isWaiting_ || isPlaying(); }
-  // Leaves `latchedPoint` empty.
-  PerformanceState getState() const;
+  // Writes every field but `latchedPoint`.
+  void fillState(PerformanceState& state) const;
   void fillStatus(Status& status) const;
 
  private:
