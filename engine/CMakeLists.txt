@@ -11,6 +11,10 @@ set_target_properties(gatefold_engine PROPERTIES POSITION_INDEPENDENT_CODE ON)
 
 if(PROJECT_IS_TOP_LEVEL)
   target_compile_options(gatefold_engine PUBLIC -Wall -Wextra)
+  # Parsing these takes most of a clean build's time.
+  target_precompile_headers(gatefold_engine PRIVATE
+    <algorithm> <array> <atomic> <cmath> <functional> <map> <memory> <mutex> <optional> <set> <span>
+    <string> <vector>)
   add_subdirectory(tests)
   add_subdirectory(bench)
 else()
