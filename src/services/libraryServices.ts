@@ -9,6 +9,7 @@ import type {CloudProvider} from './sync/cloudStore';
 import {createSyncService} from './sync/createSyncService';
 import {INITIAL_SYNC_ACTIVITY} from './sync/syncBadge';
 import type {SyncService} from './sync/syncService';
+import {createTaskScheduler} from './taskScheduler';
 
 export interface LibraryServicesOptions
   extends Pick<
@@ -45,10 +46,15 @@ export function startLibraryServices({
   const syncActivity = createStore(() => INITIAL_SYNC_ACTIVITY);
   const library = createRecordingLibrary(repository, syncActivity);
   const sync = createSyncService(repository, syncActivity, cloudProvider);
-  const unsubscribeNotifier = changeNotifier?.subscribe(() => {
-    // A sync pass refreshes the index too; it reports a failure and retries.
-    repository.refreshIndex().catch(sync.requestSync);
-  });
+  const refreshScheduler = createTaskScheduler(clock, () =>
+    repository.refreshIndex().then(
+      () => true,
+      () => false,
+    ),
+  );
+  const unsubscribeNotifier = changeNotifier?.subscribe(
+    refreshScheduler.requestRun,
+  );
 
   library.loadRecordings();
   sync.requestSync();
@@ -57,6 +63,7 @@ export function startLibraryServices({
     sync,
     stopServices() {
       unsubscribeNotifier?.();
+      refreshScheduler.stopRuns();
       sync.stopSync();
     },
   };

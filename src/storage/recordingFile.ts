@@ -62,7 +62,9 @@ export function parseRecordingFile(
   const value = parseJson(text);
   if (value === undefined) {
     throw new RecordingFormatError(
-      text.trim() ? 'The file is cut off or damaged.' : 'The file is empty.',
+      text.trim()
+        ? 'The file is cut off or damaged: it isn’t valid JSON.'
+        : 'The file is empty.',
     );
   }
   const recording = validateRecording(value);

@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
 import {
   BEATS_PER_RECORDING_BAR,
@@ -47,10 +48,13 @@ export const midiChannelSchema = createIntegerSchema({min: 1, max: 16});
 
 const TIMESTAMP_MESSAGE = 'must be a time such as 2026-05-01T12:00:00Z';
 
+/** Outputs UTC with milliseconds, which sorts as text and parses alike in every engine. */
 export const timestampSchema = v.pipe(
   v.string(TIMESTAMP_MESSAGE),
   v.isoTimestamp(TIMESTAMP_MESSAGE),
-  v.check(text => Number.isFinite(Date.parse(text)), TIMESTAMP_MESSAGE),
+  v.transform(text => parseISO(text)),
+  v.date(TIMESTAMP_MESSAGE),
+  v.transform(date => date.toISOString()),
 );
 
 const booleanSchema = v.boolean('must be true or false');

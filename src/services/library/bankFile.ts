@@ -67,15 +67,21 @@ export class BankFile {
   /** Reads the file if it changed. One that cannot be read is rebuilt later. */
   async reloadFile(): Promise<void> {
     const {fileSystem, rootDirectory} = this.context;
-    this.isStale = true;
     const entries = await fileSystem.listDirectory(rootDirectory);
     const file = entries.find(entry => entry.name === BANK_FILE_NAME);
-    if (file && getFingerprint(file) !== this.fingerprint) {
-      this.bytes = await fileSystem
-        .readBytes(`${rootDirectory}/${BANK_FILE_NAME}`)
-        .catch(() => null);
-      this.fingerprint = this.bytes && getFingerprint(file);
+    if (file && getFingerprint(file) === this.fingerprint) {
+      return;
     }
+    this.markAsStale();
+    this.bytes = await fileSystem
+      .readBytes(`${rootDirectory}/${BANK_FILE_NAME}`)
+      .catch(() => null);
+    this.fingerprint = file && this.bytes ? getFingerprint(file) : null;
+  }
+
+  /** Makes the next update compare the file with the recordings. */
+  markAsStale(): void {
+    this.isStale = true;
   }
 
   /** Returns null if neither `transaction` nor an earlier change affects the bank. */

@@ -34,14 +34,15 @@ function samplePoints(points: RecordingPoint[]): RecordingPoint[] {
 
 export function createIndexEntry(recording: Recording): IndexEntry {
   const {id, points, updatedAt} = recording;
+  const pointsChecksum = computePointsChecksum(points);
   return {
     id,
     updatedAt,
-    versionId: computeVersionId(recording),
+    versionId: computeVersionId(recording, pointsChecksum),
     isDeleted: recording.deleted,
     hasConflictBadge: recording.syncState === 'conflict',
     pointCount: points.length,
-    pointsChecksum: computePointsChecksum(points),
+    pointsChecksum,
     summary: {
       id,
       name: recording.name,

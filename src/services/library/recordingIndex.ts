@@ -16,6 +16,8 @@ export class RecordingIndex {
   readonly unreadableFiles = new Map<string, string>();
   /** Recordings that this process neither lists nor syncs. */
   readonly draftIds = new Set<string>();
+  /** Increments whenever `assignedEntries` changes. */
+  assignmentRevision = 0;
   private readonly nameCounts = new Map<string, number>();
   private liveCount = 0;
 
@@ -43,12 +45,12 @@ export class RecordingIndex {
   setEntry(id: string, entry: IndexEntry | null): void {
     this.adjustCounts(id, -1);
     setOrDelete(this.entries, id, entry);
-    setOrDelete(
-      this.assignedEntries,
-      id,
-      entry && isAssigned(entry) ? entry : null,
-    );
     this.adjustCounts(id, 1);
+    const assignedEntry = entry && isAssigned(entry) ? entry : null;
+    if (assignedEntry || this.assignedEntries.has(id)) {
+      setOrDelete(this.assignedEntries, id, assignedEntry);
+      this.assignmentRevision += 1;
+    }
   }
 
   setSyncRecord(id: string, record: SyncRecord | null): void {

@@ -168,8 +168,7 @@ export class RecordingRepository {
     try {
       return await this.directory.runTransaction(async files => {
         if (isScanForced || files.getGeneration() !== this.indexedGeneration) {
-          await this.scanner.scanDirectory();
-          await this.bank.reloadFile();
+          await this.readChangedFiles();
           this.indexedGeneration = files.getGeneration();
         }
         return body(files);
@@ -177,6 +176,15 @@ export class RecordingRepository {
     } finally {
       this.notifyListeners();
     }
+  }
+
+  private async readChangedFiles(): Promise<void> {
+    const {assignmentRevision} = this.index;
+    await this.scanner.scanDirectory();
+    if (this.index.assignmentRevision !== assignmentRevision) {
+      this.bank.markAsStale();
+    }
+    await this.bank.reloadFile();
   }
 
   private executeTransaction<Result>(

@@ -57,10 +57,13 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
   );
 }
 
-export function computeVersionId(recording: Recording): string {
+export function computeVersionId(
+  recording: Recording,
+  pointsChecksum: number = computePointsChecksum(recording.points),
+): string {
   const content = {
     ...recording,
-    points: computePointsChecksum(recording.points),
+    points: pointsChecksum,
     syncState: undefined,
   };
   return createNameBasedUuid(

@@ -11,9 +11,9 @@ function isListedBefore(
   first: RecordingSummary,
   second: RecordingSummary,
 ): boolean {
-  const differenceMs =
-    Date.parse(first.createdAt) - Date.parse(second.createdAt);
-  return differenceMs === 0 ? first.id < second.id : differenceMs > 0;
+  return first.createdAt === second.createdAt
+    ? first.id < second.id
+    : first.createdAt > second.createdAt;
 }
 
 /** Summaries, newest first. An update neither sorts nor recreates the other rows. */

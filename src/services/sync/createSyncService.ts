@@ -8,8 +8,8 @@ import {
 import {getTimestamp} from '../clock';
 import type {RecordingRepository} from '../library/recordingRepository';
 import {toUnreadableFiles} from '../library/unreadableFiles';
+import {createTaskScheduler} from '../taskScheduler';
 import {CloudError, type CloudProvider} from './cloudStore';
-import {createPassScheduler} from './passScheduler';
 import {addRequestTimeout} from './requestTimeout';
 import type {SyncActivity} from './syncBadge';
 import {isDisconnected, toSyncFailure} from './syncFailure';
@@ -51,7 +51,7 @@ export function createSyncService(
   const {context} = repository;
   const {consent} = provider;
   const store = addRequestTimeout(provider.store, context.clock);
-  const scheduler = createPassScheduler(context.clock, runPass);
+  const scheduler = createTaskScheduler(context.clock, runPass);
   const state = createStore<SyncStatus>(() => ({
     isSyncing: false,
     lastSyncedAt: null,
@@ -125,16 +125,16 @@ export function createSyncService(
   async function changeConsent(change: () => Promise<void>): Promise<void> {
     try {
       await change();
-      scheduler.requestPass();
+      scheduler.requestRun();
     } catch (error) {
       state.setState({failure: toSyncFailure(error, provider.name)});
     }
   }
 
-  const unsubscribeCloud = store.onChange(scheduler.requestPass);
+  const unsubscribeCloud = store.onChange(scheduler.requestRun);
   const unsubscribeLibrary = repository.subscribe(changedIds => {
     if (Array.from(changedIds).some(id => !repository.index.draftIds.has(id))) {
-      scheduler.requestPass();
+      scheduler.requestRun();
     }
   });
 
@@ -145,9 +145,9 @@ export function createSyncService(
       connectAccount: () => changeConsent(() => consent.connectAccount()),
       disconnectAccount: () => changeConsent(() => consent.disconnectAccount()),
     },
-    requestSync: scheduler.requestPass,
+    requestSync: scheduler.requestRun,
     stopSync() {
-      scheduler.stopPasses();
+      scheduler.stopRuns();
       unsubscribeCloud();
       unsubscribeLibrary();
     },

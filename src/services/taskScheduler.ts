@@ -1,58 +1,58 @@
-import type {CancelTimer, Clock} from '../clock';
+import type {CancelTimer, Clock} from './clock';
 
-/** Coalesces a burst of requests, and keeps a pass off the path of a save. */
+/** Coalesces a burst of requests, and lets the save that caused it finish first. */
 const START_DELAY_MS = 100;
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
-export interface PassScheduler {
-  requestPass(): void;
-  stopPasses(): void;
+export interface TaskScheduler {
+  requestRun(): void;
+  stopRuns(): void;
 }
 
 /**
- * Runs one pass at a time. `runPass` must not reject; if it resolves to false,
+ * Never overlaps two runs. `runTask` must not reject; if it resolves to false,
  * it is retried with exponential back-off.
  */
-export function createPassScheduler(
+export function createTaskScheduler(
   clock: Clock,
-  runPass: () => Promise<boolean>,
-): PassScheduler {
+  runTask: () => Promise<boolean>,
+): TaskScheduler {
   let isRunning = false;
   let isRequested = false;
   let isStopped = false;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let cancelTimer: CancelTimer | null = null;
 
-  function schedulePass(delayMs: number): void {
+  function scheduleRun(delayMs: number): void {
     cancelTimer?.();
-    cancelTimer = isStopped ? null : clock.setTimer(startPass, delayMs);
+    cancelTimer = isStopped ? null : clock.setTimer(startRun, delayMs);
   }
 
-  async function startPass(): Promise<void> {
+  async function startRun(): Promise<void> {
     isRequested = false;
     isRunning = true;
-    const isComplete = await runPass();
+    const isComplete = await runTask();
     isRunning = false;
     if (isComplete) {
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
     }
     if (isRequested) {
-      schedulePass(START_DELAY_MS);
+      scheduleRun(START_DELAY_MS);
     } else if (!isComplete) {
-      schedulePass(retryDelayMs);
+      scheduleRun(retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
   }
 
   return {
-    requestPass() {
+    requestRun() {
       if (!isRequested && !isRunning) {
-        schedulePass(START_DELAY_MS);
+        scheduleRun(START_DELAY_MS);
       }
       isRequested = true;
     },
-    stopPasses() {
+    stopRuns() {
       isStopped = true;
       cancelTimer?.();
     },
