@@ -13,16 +13,16 @@ constexpr float kMinLevel = 1e-12F;
 
 }  // namespace
 
-void Envelope::render(Segment segment, SegmentBuffer& levels) {
+void Envelope::renderAttenuation(Segment segment, SegmentBuffer& output) {
   // The last span can end inside the last vector, whose other lanes must still be numbers.
-  storeVector(&levels[segment.frameCount], FloatVector{});
+  storeVector(&output[segment.frameCount], FloatVector{});
   for (int index = 0; index < segment.frameCount;) {
     const Frame frame = segment.startFrame + index;
     if (frame >= spanEndFrame_) beginSpan(frame);
     const auto count =
         static_cast<int>(std::min<Frame>(segment.frameCount - index, spanEndFrame_ - frame));
     const float firstVariable = static_cast<float>(frame - spanStartFrame_) * variableStep_ - 1;
-    fillPolynomial(coefficients_, firstVariable, variableStep_, count, &levels[index]);
+    fillPolynomial(coefficients_, firstVariable, variableStep_, count, &output[index]);
     index += count;
   }
 }
@@ -49,10 +49,11 @@ void Envelope::beginSpan(Frame frame) {
   const float centerLevel = std::max(std::pow(static_cast<float>(centerRamp), exponent), kMinLevel);
   float binomialTerm = 1;
   for (std::size_t n = 0; n < kTermCount; ++n) {
-    coefficients_[n] = centerLevel * binomialTerm;
+    coefficients_[n] = -centerLevel * binomialTerm;
     const auto order = static_cast<float>(n);
     binomialTerm *= relativeHalfWidth * (exponent - order) * (1 / (order + 1));
   }
+  coefficients_[0] += 1;
 }
 
 }  // namespace gatefold

@@ -39,8 +39,8 @@ class Envelope {
 
   const EnvelopeShape& getShape() const { return shape_; }
   const PhaseRamp& getPhase() const { return phase_; }
-  // Segments must be consecutive.
-  void render(Segment segment, SegmentBuffer& levels);
+  // Writes 1 minus the envelope. Segments must be consecutive.
+  void renderAttenuation(Segment segment, SegmentBuffer& output);
 
  private:
   static constexpr std::size_t kTermCount = 7;

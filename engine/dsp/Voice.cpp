@@ -8,12 +8,12 @@ namespace {
 struct GainInputs {
   ChannelPointers live;
   ChannelPointers wet;
-  const float* levels;
+  const float* attenuations;
   int frameCount;
 };
 
 struct GainControls {
-  FloatVector depth;
+  FloatVector wetDepth;  // depth * mix.
   FloatVector mix;
 };
 
@@ -21,10 +21,12 @@ struct GainControls {
 template <typename GetControls>
 void applyGain(GainInputs inputs, ChannelBuffers& output, GetControls getControls) {
   for (int i = 0; i < inputs.frameCount; i += kLaneCount) {
-    const auto [depth, mix] = getControls(i);
-    const FloatVector gain = clampToUnitRange(1 - depth * (1 - loadVector(inputs.levels + i)));
+    const auto [wetDepth, mix] = getControls(i);
+    // mix * (1 - depth * attenuation), limited so that an approximation error cannot amplify.
+    const FloatVector wetGain =
+        getMinimum(mix, mix - wetDepth * loadVector(inputs.attenuations + i));
     for (int channel = 0; channel < kMaxChannelCount; ++channel) {
-      storeVector(&output[channel][i], loadVector(inputs.wet[channel] + i) * (gain * mix) +
+      storeVector(&output[channel][i], loadVector(inputs.wet[channel] + i) * wetGain +
                                            loadVector(inputs.live[channel] + i) * (1 - mix));
     }
   }
@@ -70,24 +72,24 @@ ChannelPointers Voice::render(const AudioHistory& history, Segment segment,
   if (id_ == kDryVoiceId) return live;
 
   const auto renderEnvelope = [&](Envelope& envelope, ChannelBuffers& output) {
-    envelope.render(segment, output[0]);
+    envelope.renderAttenuation(segment, output[0]);
     return getPointers(output);
   };
   const auto renderHead = [&](const ReadHead& head, ChannelBuffers& output) {
     return head.readSamples(history, segment, output);
   };
-  ChannelBuffers levelBuffers;
+  ChannelBuffers envelopeBuffers;
   const GainInputs inputs{live, heads_.mixLayers(segment, kMaxChannelCount, buffers, renderHead),
-                          envelopes_.mixLayers(segment, 1, levelBuffers, renderEnvelope)[0],
+                          envelopes_.mixLayers(segment, 1, envelopeBuffers, renderEnvelope)[0],
                           segment.frameCount};
 
   if (depth_.isSettled(segment.startFrame) && mix_.isSettled(segment.startFrame)) {
-    const auto slope = static_cast<float>(depth_.getTargetSlope());
-    const FloatVector mix = broadcast(static_cast<float>(mix_.getTarget(segment.startFrame)));
-    FloatVector depth =
-        static_cast<float>(depth_.getTarget(segment.startFrame)) + kLaneIndices * slope;
+    const auto mix = static_cast<float>(mix_.getTarget(segment.startFrame));
+    const auto slope = static_cast<float>(mix * depth_.getTargetSlope());
+    FloatVector wetDepth =
+        static_cast<float>(mix * depth_.getTarget(segment.startFrame)) + kLaneIndices * slope;
     applyGain(inputs, buffers, [&](int) {
-      return GainControls{std::exchange(depth, depth + slope * kLaneCount), mix};
+      return GainControls{std::exchange(wetDepth, wetDepth + slope * kLaneCount), broadcast(mix)};
     });
   } else {
     SegmentBuffer depths;
@@ -95,7 +97,8 @@ ChannelPointers Voice::render(const AudioHistory& history, Segment segment,
     depth_.render(segment, depths);
     mix_.render(segment, mixes);
     applyGain(inputs, buffers, [&](int index) {
-      return GainControls{loadVector(&depths[index]), clampToUnitRange(loadVector(&mixes[index]))};
+      const FloatVector mix = clampToUnitRange(loadVector(&mixes[index]));
+      return GainControls{clampToUnitRange(loadVector(&depths[index])) * mix, mix};
     });
   }
   return getPointers(buffers);
