@@ -101,6 +101,17 @@ test.each([false, true])(
   },
 );
 
+test('a late press that leaves reverse mirrors as if on its line', () => {
+  const lineFrame = T + 12000;
+  const getReadFrame = pressFrame =>
+    traceLate([
+      pressNote(T, '1/4', {velocity: 120}),
+      pressNote(pressFrame, '1/16'),
+    ]).getReadFrame(lineFrame + 3000);
+
+  expect(getReadFrame(lineFrame + 2000)).toBe(getReadFrame(lineFrame));
+});
+
 test('a late recall starts the recording from the bar', () => {
   expect(
     traceLate([sendNoteOn(LATE, 36)]).getStatus(T + BEAT).playbackBeat,

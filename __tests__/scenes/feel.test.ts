@@ -70,26 +70,32 @@ describe('Release on the beat', () => {
     expectReleaseAt(trace, T + 2 * BEAT);
   });
 
-  test('a take of a note tapped during the last cycle of another plays back as performed', () => {
-    const performance = traceRelease([
-      setRecord(T, true),
-      pressNote(T, '1/4', {velocity: 100}),
-      releaseNote(T + 1000, '1/4'),
-      pressNote(T + 20000, '1/8', {velocity: 30}),
-      releaseNote(T + 21000, '1/8'),
-      setRecord(T + BAR, false),
-    ]);
-    const replay = traceScene({
-      ...selectRecording(createRecording(1, performance.takes[0]), {
-        releaseOnGrid: true,
-      }),
-      events: [setPlay(T, true), setPlay(T + 3 * BEAT, false)],
-    });
+  test.each([
+    ['has been released', T + 1000],
+    ['is released with it', T + 21000],
+  ])(
+    'a take of a note tapped after one that %s plays back as performed',
+    (_, firstReleaseFrame) => {
+      const performance = traceRelease([
+        setRecord(T, true),
+        pressNote(T, '1/4', {velocity: 100}),
+        releaseNote(firstReleaseFrame, '1/4'),
+        pressNote(T + 20000, '1/8', {velocity: 30}),
+        releaseNote(T + 21000, '1/8'),
+        setRecord(T + BAR, false),
+      ]);
+      const replay = traceScene({
+        ...selectRecording(createRecording(1, performance.takes[0]), {
+          releaseOnGrid: true,
+        }),
+        events: [setPlay(T, true), setPlay(T + 3 * BEAT, false)],
+      });
 
-    expect(getPeakDifference(performance.output, replay.output)).toBeLessThan(
-      0.00001,
-    );
-  });
+      expect(getPeakDifference(performance.output, replay.output)).toBeLessThan(
+        0.00001,
+      );
+    },
+  );
 
   test.each([
     [
