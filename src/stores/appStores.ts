@@ -36,7 +36,7 @@ export function createAppStores(
   showMessage: ShowMessage,
 ): AppStores {
   const {engine, library, settingsStorage, standalone} = services;
-  const settings = createSettingsStore(engine, settingsStorage);
+  const settings = createSettingsStore(services);
   const settingsSaver = createSettingsSaver(settingsStorage, showMessage);
   const status = createStatusStore(engine.readStatus);
   const recordings = createRecordingsStore(services, settings);

@@ -34,12 +34,13 @@ export function createInputStore(
     preferredDeviceId: null,
 
     async startAudio(): Promise<void> {
-      const {source, preferredDeviceId} = get();
+      const {source, devices, preferredDeviceId} = get();
       engine.setDemoLoopEnabled(source === 'demoLoop');
       if (source === 'demoLoop') {
         await audioInput.startWithoutInput();
       } else {
-        await audioInput.startWithInput(preferredDeviceId);
+        const isConnected = devices.some(({id}) => id === preferredDeviceId);
+        await audioInput.startWithInput(isConnected ? preferredDeviceId : null);
       }
       await get().refreshDeviceState();
     },

@@ -58,12 +58,13 @@ export function createRecordingsStore(
       }
     }
 
-    async function replaceCopyWithLibraryVersion(id: string): Promise<void> {
-      if (findRecording(get().instanceCopies, id) && isInLibrary(id)) {
-        engine.loadRecording(await library.readRecording(id));
-        engine.releaseInstanceRecording(id);
-        await get().refreshFromEngine();
+    /** Makes the library's assignment apply to a restored copy. A project-only copy is imported first. */
+    async function releaseCopy(copy: EngineRecording): Promise<void> {
+      if (!isInLibrary(copy.id)) {
+        await library.importRecording(copy);
       }
+      engine.loadRecording(await library.readRecording(copy.id));
+      engine.releaseInstanceRecording(copy.id);
     }
 
     return {
@@ -109,13 +110,15 @@ export function createRecordingsStore(
         id: string,
         assignment: MidiAssignment | null,
       ): Promise<void> {
-        const previousHolder =
-          assignment && findAssignmentHolder(get().instanceCopies, assignment);
         await library.assignMidi(id, assignment);
-        await replaceCopyWithLibraryVersion(id);
-        if (previousHolder) {
-          await replaceCopyWithLibraryVersion(previousHolder.id);
+        const copies = await engine.readInstanceRecordings();
+        const holder = assignment && findAssignmentHolder(copies, assignment);
+        for (const copy of copies) {
+          if (copy.id === id || copy === holder) {
+            await releaseCopy(copy);
+          }
         }
+        await get().refreshFromEngine();
       },
 
       async deleteRecording(id: string): Promise<void> {
