@@ -33,6 +33,7 @@ Status Engine::readStatus() {
                             shared.player.selectionRevision +
                             components_->midiDevices.getRevision();
   status.takesRevision = shared.recorder.takesRevision;
+  status.shortTakeCount = shared.recorder.shortTakeCount;
   status.recordingsRevision = shared.player.recordingsRevision;
   shared.midiLearn.fillStatus(status);
   return status;

@@ -1,41 +1,41 @@
 #include "recording/Recorder.h"
 
 #include "recording/BarWait.h"
-#include "recording/BeatTolerance.h"
 
 namespace gatefold {
 
 bool Recorder::takeRequests() {
   const bool isStopRequested = channel_.stopRequest.takeValue();
-  if (isStopRequested && take_ != nullptr) {
-    finishTake(hasStarted_ ? clock_.toElapsedBeats(getEventBeat()) - take_->startBeats : 0);
-  }
+  if (isStopRequested && take_ != nullptr) releaseTake();
   TakeBuffer* const requestedTake = channel_.startRequest.takeValue();
   if (requestedTake == nullptr) return isStopRequested;
   if (take_ == nullptr) {
     take_ = requestedTake;
   } else {
-    requestedTake->isFinished = true;
+    requestedTake->isReleased = true;
   }
   return true;
 }
 
 void Recorder::updateTake(bool hasJumped, Deadline& deadline) {
   if (take_ == nullptr) return;
-  if (!hasStarted_) {
+  if (!isRecording()) {
     const std::optional<double> startBeat =
         findStartBeat(clock_, settings_, hasJumped ? LineRule::latest : LineRule::exact, deadline);
     if (!startBeat) return;
     const GestureSample firstSample = createSample(*startBeat);
-    hasStarted_ = true;
     take_->startBeats = firstSample.beats;
     take_->beatMode = settings_.getBeatMode();
     take_->log.appendSample(firstSample);
+    take_->hasStarted = true;
   }
   const Frame limitFrame =
       clock_.findFrame(clock_.fromElapsedBeats(take_->startBeats + kMaxRecordingBeats));
   deadline.scheduleUpdate(limitFrame);
-  if (clock_.getFrame() >= limitFrame) finishTake(kMaxRecordingBeats);
+  if (clock_.getFrame() < limitFrame) return;
+  take_->durationBeats = kMaxRecordingBeats;
+  releaseTake();
+  ++channel_.takesRevision;
 }
 
 void Recorder::logPosition(const std::optional<PadPoint>& point, std::optional<double> lineBeat) {
@@ -45,15 +45,17 @@ void Recorder::logPosition(const std::optional<PadPoint>& point, std::optional<d
   position_ = position;
   const GestureSample sample = createSample(lineBeat ? *lineBeat : getEventBeat());
   history_.appendSample(sample);
-  if (hasStarted_) take_->log.appendSample(sample);
+  if (isRecording()) take_->log.appendSample(sample);
 }
 
-void Recorder::fillStatus(Status& status) const {
-  status.isRecordArmed = take_ != nullptr && !hasStarted_;
-  status.isRecording = hasStarted_;
-  status.recordedBeats =
-      hasStarted_ ? clock_.toElapsedBeats(clock_.getLastRenderedBeat()) - take_->startBeats : 0;
-  status.shortTakeCount = shortTakeCount_;
+void Recorder::publishProgress(Status& status) const {
+  status.isRecording = isRecording();
+  status.isRecordArmed = take_ != nullptr && !status.isRecording;
+  status.recordedBeats = 0;
+  if (!status.isRecording) return;
+  status.recordedBeats = std::min<double>(
+      kMaxRecordingBeats, clock_.toElapsedBeats(clock_.getBeat()) - take_->startBeats);
+  take_->durationBeats = status.recordedBeats;
 }
 
 GestureSample Recorder::createSample(double beat) const {
@@ -72,14 +74,9 @@ double Recorder::getEventBeat() const {
   return clock_.getBeat();
 }
 
-void Recorder::finishTake(double durationBeats) {
-  const bool isKept = durationBeats >= 1 - kElapsedBeatsTolerance;
-  take_->durationBeats = isKept ? durationBeats : 0;
-  take_->isFinished = true;
+void Recorder::releaseTake() {
+  take_->isReleased = true;
   take_ = nullptr;
-  if (isKept) ++channel_.takesRevision;
-  if (hasStarted_ && !isKept) ++shortTakeCount_;
-  hasStarted_ = false;
 }
 
 }  // namespace gatefold

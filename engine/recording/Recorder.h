@@ -24,21 +24,21 @@ class Recorder {
   // late press took effect.
   void logPosition(const std::optional<PadPoint>& point, std::optional<double> lineBeat = {});
   bool isTouching() const { return position_.isTouching; }
-  void fillStatus(Status& status) const;
+  // Writes the take's length so far to `status` and to its buffer. Call it after each block.
+  void publishProgress(Status& status) const;
 
  private:
   GestureSample createSample(double beat) const;
   double getEventBeat() const;
-  void finishTake(double durationBeats);
+  bool isRecording() const { return take_ != nullptr && take_->hasStarted; }
+  void releaseTake();
 
   const Clock& clock_;
   const Settings& settings_;
   RecorderChannel& channel_;
   GestureLog& history_;
   TakeBuffer* take_ = nullptr;
-  bool hasStarted_ = false;
   RecordingPoint position_{0, 0.5, 0.5, false};
-  std::uint32_t shortTakeCount_ = 0;
 };
 
 }  // namespace gatefold

@@ -5,17 +5,19 @@
 
 namespace gatefold {
 
-// The raw samples of one take. TakeStore owns it; the Recorder writes it until `isFinished`.
+// The raw samples of one take. TakeStore owns it; the Recorder writes it until `isReleased`.
 struct TakeBuffer {
   // 64 beats at 20 BPM, the slowest tempo, and a nudge that slows it further.
   static constexpr std::size_t kMaxSeconds = 204;
 
   GestureLog log{kMaxSeconds * GestureLog::kMaxSamplesPerSecond + GestureLog::kMaxBurstSamples};
   double startBeats = 0;
-  // 0 if the take was canceled or is too short to keep.
-  double durationBeats = 0;
   BeatMode beatMode = BeatMode::beat;
-  std::atomic<bool> isFinished = false;
+  // Set after the two fields above, which then no longer change.
+  std::atomic<bool> hasStarted = false;
+  // As of the end of the last block.
+  std::atomic<double> durationBeats = 0;
+  std::atomic<bool> isReleased = false;
 };
 
 // Connects TakeStore to the Recorder, which takes a stop request before a start request.
@@ -23,6 +25,7 @@ struct RecorderChannel {
   AtomicSlot<TakeBuffer*> startRequest;
   AtomicSlot<bool> stopRequest;
   std::atomic<std::uint32_t> takesRevision = 0;
+  std::atomic<std::uint32_t> shortTakeCount = 0;
 };
 
 }  // namespace gatefold

@@ -2,30 +2,30 @@
 
 #include <algorithm>
 
+#include "recording/BeatTolerance.h"
 #include "recording/GestureBuilder.h"
 
 namespace gatefold {
 
 void TakeStore::setRecording(bool isOn) {
-  if (!isOn) {
-    if (TakeBuffer* const unstarted = channel_.startRequest.takeValue())
-      unstarted->isFinished = true;
+  collectReleasedBuffers();
+  if (isOn && !activeBuffer_) {
+    activeBuffer_ = std::make_unique<TakeBuffer>();
+    channel_.startRequest.putValue(activeBuffer_.get());
+  } else if (!isOn && activeBuffer_) {
+    if (channel_.startRequest.takeValue() != nullptr) activeBuffer_->isReleased = true;
     channel_.stopRequest.putValue(true);
-  } else if (channel_.startRequest.peekValue() == nullptr) {
-    buffers_.push_back(std::make_unique<TakeBuffer>());
-    channel_.startRequest.putValue(buffers_.back().get());
+    collectTake();
   }
-  collectFinishedBuffers();
 }
 
 void TakeStore::addTake(Gesture gesture) {
-  collectFinishedBuffers();
   takes_.push_back({++lastTakeId_, std::move(gesture)});
   ++channel_.takesRevision;
 }
 
 void TakeStore::restoreTakes(std::vector<Take> takes) {
-  collectFinishedBuffers();
+  collectReleasedBuffers();
   const auto heldCount = std::ssize(takes_);
   for (Take& take : takes) {
     const bool isHeld = std::any_of(takes_.begin(), takes_.begin() + heldCount,
@@ -40,20 +40,25 @@ void TakeStore::removeTake(std::uint32_t takeId) {
 }
 
 const std::vector<Take>& TakeStore::readTakes() {
-  collectFinishedBuffers();
+  collectReleasedBuffers();
   return takes_;
 }
 
-void TakeStore::collectFinishedBuffers() {
-  for (std::unique_ptr<TakeBuffer>& buffer : buffers_) {
-    if (!buffer->isFinished) continue;
-    if (buffer->durationBeats > 0) {
-      takes_.push_back({++lastTakeId_, buildGesture(buffer->log.readSamples(), buffer->startBeats,
-                                                    buffer->durationBeats, buffer->beatMode)});
-    }
-    buffer.reset();
+void TakeStore::collectTake() {
+  const TakeBuffer& buffer = *retiredBuffers_.emplace_back(std::move(activeBuffer_));
+  if (!buffer.hasStarted) return;
+  const double durationBeats = buffer.durationBeats;
+  if (durationBeats < 1 - kElapsedBeatsTolerance) {
+    ++channel_.shortTakeCount;
+    return;
   }
-  std::erase(buffers_, nullptr);
+  addTake(
+      buildGesture(buffer.log.readSamples(), buffer.startBeats, durationBeats, buffer.beatMode));
+}
+
+void TakeStore::collectReleasedBuffers() {
+  if (activeBuffer_ && activeBuffer_->isReleased) collectTake();
+  std::erase_if(retiredBuffers_, [](const auto& buffer) { return buffer->isReleased.load(); });
 }
 
 }  // namespace gatefold

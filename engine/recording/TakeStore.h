@@ -12,6 +12,7 @@ class TakeStore {
  public:
   explicit TakeStore(RecorderChannel& channel) : channel_(channel) {}
 
+  // Stopping finishes the take here, so it is kept even if no further block is rendered.
   void setRecording(bool isOn);
   void addTake(Gesture gesture);
   // Adds the takes that it does not hold. None is dropped, since it could be the only copy.
@@ -20,10 +21,14 @@ class TakeStore {
   const std::vector<Take>& readTakes();
 
  private:
-  void collectFinishedBuffers();
+  void collectTake();
+  // Collects a take that reached the length limit, and frees the buffers that are no longer used.
+  void collectReleasedBuffers();
 
   RecorderChannel& channel_;
-  std::vector<std::unique_ptr<TakeBuffer>> buffers_;
+  std::unique_ptr<TakeBuffer> activeBuffer_;
+  // Collected, but the Recorder may still be writing them.
+  std::vector<std::unique_ptr<TakeBuffer>> retiredBuffers_;
   std::vector<Take> takes_;
   std::uint32_t lastTakeId_ = 0;
 };
