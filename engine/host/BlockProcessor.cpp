@@ -23,6 +23,7 @@ void BlockProcessor::beginBlock(const AudioBlock& block, const HostPosition* hos
   renderedFrameCount_ = 0;
   if (shared_.resetRequest.takeValue()) {
     history_.clearAudio();
+    mixer_ = VoiceMixer(controller_.getClock().getSampleRate());
     controller_.handleHistoryCleared();
     controller_.releaseMidiPort(std::nullopt);
   }

@@ -18,13 +18,17 @@ struct MidiEvent {
 };
 
 // Carries device MIDI to the audio thread. If a full queue drops a message that could have released
-// something, every port is released, so nothing sticks.
+// something, every port is released, so nothing sticks. All Sound Off is never dropped.
 class MidiQueue {
  public:
   // One producer at a time.
   void pushEvent(const MidiEvent& event) {
-    const bool mayRelease = event.message.isNoteOff() || event.message.isControlChange();
-    if (!queue_.tryPush({event, false}) && mayRelease) hasDroppedRelease_.putValue(true);
+    if (queue_.tryPush({event, false})) return;
+    const MidiMessage message = event.message;
+    if (message.isControlChange() && message.data1 == MidiMessage::kAllSoundOffController) {
+      allSoundOffStatus_.putValue(message.status);
+    }
+    if (message.isNoteOff() || message.isControlChange()) hasDroppedRelease_.putValue(true);
   }
   void pushPortRelease(int port) {
     if (!queue_.tryPush({MidiEvent{{}, port}, true})) hasDroppedRelease_.putValue(true);
@@ -41,7 +45,11 @@ class MidiQueue {
         handleEvent(item.event);
       }
     });
-    if (hasDroppedRelease) releasePort(std::nullopt);
+    if (!hasDroppedRelease) return;
+    releasePort(std::nullopt);
+    if (const std::uint8_t status = allSoundOffStatus_.takeValue()) {
+      handleEvent(MidiEvent{{status, MidiMessage::kAllSoundOffController}});
+    }
   }
 
  private:
@@ -52,6 +60,8 @@ class MidiQueue {
 
   SpscQueue<Item, 1024> queue_;
   AtomicSlot<bool> hasDroppedRelease_;
+  // The status byte of an All Sound Off that did not fit.
+  AtomicSlot<std::uint8_t> allSoundOffStatus_;
 };
 
 }  // namespace gatefold
