@@ -82,7 +82,7 @@ void Controller::fillSnapshot(Snapshot& snapshot) const {
   Status& status = snapshot.status;
   sequencer_.fillStatus(status);
   player_.fillStatus(status);
-  recorder_.fillStatus(status);
+  recorder_.publishProgress(status);
   const double beat = clock_.getLastRenderedBeat();
   const std::optional<PadPoint>& driver = sources_.getDriver();
   status.isLatched = driver && driver->isLatched;
@@ -156,6 +156,11 @@ void Controller::handleSourcesChanged() {
   if (const std::optional<PadPoint> driver = getRecordableDriver()) {
     if (!recorder_.isTouching()) unloggedPress_ = driver;
     return;
+  }
+  if (recorder_.isTouching() && settings_.isOn(ParameterId::releaseOnGrid)) {
+    // An overlapping tap was logged as a move. It needs a press of its own to play its cycle.
+    recorder_.logPosition(std::nullopt);
+    unloggedPress_ = presses_.getOverlappingTap();
   }
   if (unloggedPress_) recorder_.logPosition(std::exchange(unloggedPress_, std::nullopt));
   recorder_.logPosition(std::nullopt);

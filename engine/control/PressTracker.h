@@ -14,13 +14,15 @@ class PressTracker {
   void handlePress() {
     isPressPending_ = true;
     isPressNew_ = true;
+    isPressOverlapping_ = !isReleased_;
     pendingTap_.reset();
   }
 
-  // The source that drives the pad lets go of `point`.
+  // The source that drives the pad lets go of `point`. Handing over to another source is a move,
+  // which waits only so that a short press gets one whole cycle.
   void handleRelease(const PadPoint& point, bool isLastSource) {
     if (isPressPending_) pendingTap_ = PadPoint{point.x, point.y, point.source};
-    if (!isPressPending_ || isLastSource) isFinishingCycle_ = true;
+    if (isLastSource || (isFirstCycle_ && !isPressPending_)) isFinishingCycle_ = true;
     if (isLastSource) isReleased_ = true;
   }
 
@@ -35,11 +37,12 @@ class PressTracker {
   void acknowledgePoint(bool hasSource) {
     isFinishingCycle_ = pendingTap_.has_value();
     isReleased_ = !hasSource;
+    if (isPressPending_) isFirstCycle_ = true;
     isPressPending_ = false;
     pendingTap_.reset();
   }
 
-  void handleCycleEnd() { isFinishingCycle_ = false; }
+  void handleCycleEnd() { isFinishingCycle_ = isFirstCycle_ = false; }
   void handleUpdateEnd() { isPressNew_ = false; }
 
   // Returns the point that the sound should take, if any, given the one that drives the pad.
@@ -49,6 +52,10 @@ class PressTracker {
     return driver;
   }
 
+  // A tap that waits for its line, and that began while another source was down.
+  std::optional<PadPoint> getOverlappingTap() const {
+    return isPressOverlapping_ ? pendingTap_ : std::nullopt;
+  }
   // The latest press came since the last control update.
   bool isPressNew() const { return isPressNew_; }
   // Every source has let go since the sound engaged, so the next point is a new engage.
@@ -59,6 +66,8 @@ class PressTracker {
  private:
   bool isPressPending_ = false;
   bool isPressNew_ = false;
+  bool isPressOverlapping_ = false;
+  bool isFirstCycle_ = false;
   bool isReleased_ = true;
   bool isFinishingCycle_ = false;
   // A press that was released before its line.

@@ -25,13 +25,13 @@ void Roll::advanceHead() {
   if (frame_ >= exitFrame) head_ = getHeadAfterExit(exitFrame);
 }
 
-void Roll::followCycle(bool isReverseRequested) {
+void Roll::followCycle(bool isReverseRequested, Frame changeFrame) {
   repeat_ = capture_.findRepeat(cycle_.getRate(), cycle_.isQuantized());
   isReverseRequested_ = isReverseRequested;
   const bool isReversed = isReverseRequested && repeat_.getLatestPosition() <= frame_;
   if (isReversed == head_.isReversed()) return;
-  const std::optional<Frame> mirror = repeat_.mirrorPosition(head_.getPosition(frame_));
-  head_ = createHead(frame_, mirror.value_or(repeat_.getPosition(0, isReversed)), isReversed);
+  const std::optional<Frame> mirror = repeat_.mirrorPosition(head_.getPosition(changeFrame));
+  head_ = createHead(changeFrame, mirror.value_or(repeat_.getPosition(0, isReversed)), isReversed);
 }
 
 void Roll::seekRepeat(Frame repeatStartFrame) {

@@ -29,8 +29,9 @@ class Roll {
   void captureAudio(Frame endFrame);
   // Brings the read point to the current frame. Call it before the cycle advances.
   void advanceHead();
-  // Takes the repeat of the cycle's rate. The read point slips on, or is mirrored if it turns.
-  void followCycle(bool isReverseRequested);
+  // Takes the repeat of the cycle's rate. The read point slips on, or, if it turns, is mirrored as
+  // of `changeFrame`.
+  void followCycle(bool isReverseRequested, Frame changeFrame);
   // Moves the read point to where it would be had the repeat begun on `repeatStartFrame`.
   void seekRepeat(Frame repeatStartFrame);
 

@@ -24,6 +24,8 @@ void Sequencer::updateState(const std::optional<PadPoint>& driver, const Timelin
   if (point && followPoint(*point, getLineRule(*point, events))) {
     presses_.acknowledgePoint(driver.has_value());
   }
+  // A change that was still waiting when its source let go is dropped.
+  if (!point && isEngaged_) followedPoint_.x = appliedX_;
   presses_.handleUpdateEnd();
   if (!isEngaged_) {
     idleRate_ = applyCap(CycleRate::fromPad(followedPoint_.x, settings_));
@@ -98,6 +100,7 @@ bool Sequencer::followPoint(const PadPoint& point, LineRule rule) {
   if (isNewEngage || isRateChange) rateChangeFrame_ = updateFrame_;
   if (span && rule == LineRule::catchLate) caughtLineBeat_ = span->startBeat;
   uncappedRate_ = uncappedRate;
+  appliedX_ = point.x;
   return true;
 }
 
@@ -149,7 +152,8 @@ void Sequencer::updateRoll(const TimelineEvents& events) {
     return;
   }
   if (!hasCapture_) captureRoll(events);
-  roll_.followCycle(isReverseRequested(soundingPoint_.y));
+  roll_.followCycle(isReverseRequested(soundingPoint_.y),
+                    caughtLineBeat_ ? clock_.findFrame(*caughtLineBeat_) : updateFrame_);
   if (repeatStartFrame_) roll_.seekRepeat(*repeatStartFrame_);
 }
 

@@ -65,6 +65,8 @@ class Sequencer {
   PadPoint followedPoint_{0.5, 0.5};
   // Differs from followedPoint_ while a new engage waits and the previous one finishes its cycle.
   PadPoint soundingPoint_;
+  // The x that set the sounding rate, and that rate before the cap.
+  double appliedX_ = 0;
   CycleRate uncappedRate_;
   // While disengaged, the rate that followedPoint_ would have.
   CycleRate idleRate_;
