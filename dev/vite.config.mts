@@ -12,8 +12,12 @@ export default defineConfig({
   plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
   // The plugin defines `global` as `window`, which an AudioWorklet does not have.
   environments: {client: {define: {global: 'globalThis'}}},
-  // The scanner does not follow worker imports, and a dependency found later reloads the page.
-  optimizeDeps: {entries: ['index.html', 'audio/engineProcessor.ts']},
+  // A dependency that is found after start-up reloads the page. Vite skips its scan if it has a
+  // cache, and the scan does not follow worker imports.
+  optimizeDeps: {
+    force: true,
+    entries: ['index.html', 'audio/engineProcessor.ts'],
+  },
   server: {
     host: '127.0.0.1',
     port,
