@@ -1,3 +1,4 @@
+import {waitForDelay} from '../../src/services/clock';
 import {TOMBSTONE_LIFETIME_MS} from '../../src/services/sync/syncDecision';
 import {
   createRecording,
@@ -65,6 +66,25 @@ describe('edits', () => {
     );
     await world.settleSync();
     expectNamesOnBoth(['Newer', 'Older (copy)']);
+  });
+
+  test('a version read before another process’s upload is not taken for its successor', async () => {
+    const plugin = await phone.startSibling();
+    const {read} = phone.connection;
+    jest
+      .spyOn(phone.connection, 'read')
+      .mockImplementationOnce(async fileName => {
+        const file = await read(fileName);
+        await waitForDelay(world.clock, 1_000);
+        const concurrent = createRecording({
+          name: 'Newer',
+          updatedAt: '2030-01-01T00:00:00Z',
+        });
+        return {...file, content: JSON.stringify(concurrent)};
+      });
+    await plugin.library.renameRecording(SWEEP_ID, 'Older');
+    await world.settleSync();
+    expect(phone.getNames()).toEqual(['Older']);
   });
 
   test('two devices make one copy of a provider’s conflict version', async () => {

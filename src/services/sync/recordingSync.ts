@@ -98,22 +98,23 @@ export class RecordingSync {
   }
 
   async mergeWithCloud(): Promise<RecordingOutcome> {
+    const {id} = this;
+    const initialBaseId =
+      this.repository.index.syncRecords.get(id)?.baseVersionId;
     const file = await this.store.read(this.fileName);
-    if (!file) {
-      return this.mergeAndUpload([], null);
+    if (file && !file.entry.isDownloaded) {
+      return {type: 'pending', entry: file.entry};
     }
-    const {entry} = file;
-    if (!entry.isDownloaded) {
-      return {type: 'pending', entry};
-    }
-    let cloudVersions: RecordingVersion[];
-    try {
-      cloudVersions = parseCloudFile(file, this.id);
-    } catch (error) {
-      const {message} = toLibraryError(error, 'The file isn’t a recording.');
-      return {type: 'skipped', entry, reason: message};
-    }
-    return this.mergeAndUpload(cloudVersions, entry);
+    const result = await this.runTransaction(transaction => {
+      if (transaction.getSyncRecord(id)?.baseVersionId !== initialBaseId) {
+        // `file` may predate the new base. That change has requested another pass.
+        return DONE;
+      }
+      return file
+        ? this.mergeCloudFile(transaction, file)
+        : this.prepareMissingFile(transaction);
+    });
+    return result.type === 'upload' ? this.uploadVersion(result) : result;
   }
 
   async storeUploadStatus(entry: CloudEntry): Promise<RecordingOutcome> {
@@ -141,18 +142,6 @@ export class RecordingSync {
     return this.repository.runTransaction(body, {defersBankUpdate: true});
   }
 
-  private async mergeAndUpload(
-    cloudVersions: RecordingVersion[],
-    entry: CloudEntry | null,
-  ): Promise<RecordingOutcome> {
-    const result = await this.runTransaction(transaction =>
-      entry
-        ? this.storeMergeResult(transaction, cloudVersions, entry)
-        : this.prepareMissingFile(transaction),
-    );
-    return result.type === 'upload' ? this.uploadVersion(result) : result;
-  }
-
   /** Handles a definite not-found, which is never a deletion. */
   private async prepareMissingFile(
     transaction: LibraryTransaction,
@@ -172,6 +161,20 @@ export class RecordingSync {
     }
     const {baseVersionId} = nextRecord;
     return {type: 'upload', version: toVersion(stored), baseVersionId};
+  }
+
+  private async mergeCloudFile(
+    transaction: LibraryTransaction,
+    file: CloudFile,
+  ): Promise<Upload | RecordingOutcome> {
+    let cloudVersions: RecordingVersion[];
+    try {
+      cloudVersions = parseCloudFile(file, this.id);
+    } catch (error) {
+      const {message} = toLibraryError(error, 'The file isn’t a recording.');
+      return {type: 'skipped', entry: file.entry, reason: message};
+    }
+    return this.storeMergeResult(transaction, cloudVersions, file.entry);
   }
 
   private async storeMergeResult(
