@@ -4,10 +4,15 @@ project(gatefold_engine LANGUAGES CXX)
 file(GLOB engine_sources CONFIGURE_DEPENDS
   control/*.cpp demo/*.cpp dsp/*.cpp format/*.cpp host/*.cpp midi/*.cpp recording/*.cpp)
 
-add_library(gatefold_engine STATIC ${engine_sources} bindings/EngineRegistry.cpp)
+add_library(gatefold_engine STATIC ${engine_sources})
 target_include_directories(gatefold_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
 target_compile_features(gatefold_engine PUBLIC cxx_std_20)
-set_target_properties(gatefold_engine PROPERTIES POSITION_INDEPENDENT_CODE ON)
+
+# The WebAssembly benchmark is built as "Generic": it has neither threads nor shared libraries.
+if(NOT CMAKE_SYSTEM_NAME STREQUAL "Generic")
+  target_sources(gatefold_engine PRIVATE bindings/EngineRegistry.cpp)
+  set_target_properties(gatefold_engine PROPERTIES POSITION_INDEPENDENT_CODE ON)
+endif()
 
 if(PROJECT_IS_TOP_LEVEL)
   target_compile_options(gatefold_engine PUBLIC -Wall -Wextra)

@@ -1,8 +1,6 @@
-find_package(Threads REQUIRED)
-
 file(GLOB support_sources CONFIGURE_DEPENDS support/*.cpp)
 add_library(gatefold_test_support STATIC EXCLUDE_FROM_ALL ${support_sources})
-target_link_libraries(gatefold_test_support PUBLIC gatefold_engine Threads::Threads)
+target_link_libraries(gatefold_test_support PUBLIC gatefold_engine)
 target_compile_definitions(gatefold_test_support
   PRIVATE GATEFOLD_FIXTURE_DIRECTORY="${CMAKE_CURRENT_SOURCE_DIR}/fixtures"
   PUBLIC DOCTEST_CONFIG_SUPER_FAST_ASSERTS)
@@ -30,6 +28,7 @@ add_test_program(soak SoakMain.cpp)
 add_test_program(state_fuzzer fuzz/StateFuzzer.cpp)
 add_test_program(bank_fuzzer fuzz/BankFuzzer.cpp)
 add_test_program(midi_fuzzer fuzz/MidiFuzzer.cpp)
-foreach(format state bank midi)
-  target_link_options(${format}_fuzzer PRIVATE -fsanitize=fuzzer)
+add_test_program(device_fuzzer fuzz/DeviceFuzzer.cpp)
+foreach(name state bank midi device)
+  target_link_options(${name}_fuzzer PRIVATE -fsanitize=fuzzer)
 endforeach()
