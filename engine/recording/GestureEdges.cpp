@@ -41,8 +41,7 @@ bool tryKeepSegment(EdgeSegment& segment, std::size_t pointCount, PointRateLimit
 
 bool isGestureEdge(const GestureSample& previous, const GestureSample& current) {
   if (!previous.isTouching || !current.isTouching) return previous.isTouching != current.isTouching;
-  return getZoneIndex(previous.x) != getZoneIndex(current.x) ||
-         (previous.y > kReverseThreshold) != (current.y > kReverseThreshold);
+  return isEdgeCrossed(previous.x, previous.y, current.x, current.y);
 }
 
 std::vector<GestureSample> limitEdgeRate(std::span<const GestureSample> samples,

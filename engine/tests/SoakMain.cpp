@@ -7,6 +7,7 @@
 #include <cstdio>
 #include <cstdlib>
 
+#include "tests/support/RandomActions.h"
 #include "tests/support/RandomSession.h"
 
 namespace gatefold::test {
@@ -30,6 +31,7 @@ bool runSoak(double hours, std::uint32_t seed) {
     renderer.prepareEngine(sampleRate, random.drawInteger(1, 2));
     std::string violation = runRandomSession(engine, renderer, random, kSessionSeconds);
 
+    discardTakes(engine);
     renderer.prepareEngine(48000, 2);
     heapBytes = __sanitizer_get_current_allocated_bytes();
     if (session < kWarmUpSessionCount) warmUpHeapBytes = std::max(warmUpHeapBytes, heapBytes);

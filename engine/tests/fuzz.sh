@@ -1,6 +1,7 @@
 #!/usr/bin/env bash
 # Usage: fuzz.sh [SECONDS]
-# Runs the host state, bank and MIDI fuzzers in parallel, each for SECONDS (default 15).
+# Runs the host state, bank, MIDI parser and MIDI device fuzzers
+# in parallel, each for SECONDS (default 15).
 set -euo pipefail
 source "$(dirname "$0")/build.sh"
 
@@ -11,25 +12,26 @@ if [[ ! $duration_seconds =~ ^[1-9][0-9]*$ ]]; then
 fi
 
 run_fuzzer() {
-  local format=$1
-  local output_directory=$build_root/fuzzer/$format
+  local name=$1 seed_directory=$tests_directory/fixtures/$2
+  local output_directory=$build_root/fuzzer/$name
   mkdir -p "$output_directory/corpus"
-  if "$build_root/fuzzer/tests/${format}_fuzzer" -max_total_time="$duration_seconds" -timeout=60 \
+  if "$build_root/fuzzer/tests/${name}_fuzzer" -max_total_time="$duration_seconds" -timeout=60 \
     -artifact_prefix="$output_directory/" "$output_directory/corpus" \
-    "$tests_directory/fixtures/$format" 2>"$output_directory/log.txt"; then
-    echo "$format: $(tail -n 1 "$output_directory/log.txt")"
+    "$seed_directory" 2>"$output_directory/log.txt"; then
+    echo "$name: $(tail -n 1 "$output_directory/log.txt")"
   else
-    echo "$format: failed" >&2
+    echo "$name: failed" >&2
     tail -n 50 "$output_directory/log.txt" >&2
     return 1
   fi
 }
 
-build_targets fuzzer state_fuzzer bank_fuzzer midi_fuzzer
+build_targets fuzzer state_fuzzer bank_fuzzer midi_fuzzer device_fuzzer
 
 process_ids=()
-for format in state bank midi; do
-  run_fuzzer "$format" &
+for name in state bank midi device; do
+  # The device fuzzer starts from the MIDI fixtures.
+  run_fuzzer "$name" "${name/device/midi}" &
   process_ids+=($!)
 done
 

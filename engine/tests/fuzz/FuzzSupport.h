@@ -3,6 +3,7 @@
 #include <cstdio>
 #include <cstdlib>
 
+#include "format/ByteReader.h"
 #include "tests/support/TestHost.h"
 
 namespace gatefold::test {
@@ -11,6 +12,13 @@ inline void requireCondition(bool condition, const char* message) {
   if (condition) return;
   std::fprintf(stderr, "%s\n", message);
   std::abort();
+}
+
+inline std::vector<std::uint32_t> readWords(std::span<const std::uint8_t> bytes) {
+  ByteReader reader(bytes);
+  std::vector<std::uint32_t> words(bytes.size() / sizeof(std::uint32_t));
+  for (std::uint32_t& word : words) word = reader.readUint32();
+  return words;
 }
 
 // Whatever an engine has accepted must be safe to render, save and restore.

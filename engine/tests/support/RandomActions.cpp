@@ -55,10 +55,6 @@ HostState drawHostState(RandomSource& random) {
   return state;
 }
 
-void discardTakes(Engine& engine) {
-  for (const Take& take : decodeTakeList(engine.readTakes())) engine.removeTake(take.id);
-}
-
 void readAppState(Engine& engine) {
   engine.readStatus();
   engine.readParameters();
@@ -103,6 +99,10 @@ MidiMessage drawMidiMessage(RandomSource& random) {
 std::uint32_t toUmpWord(MidiMessage message) {
   const std::uint32_t type = message.isSystemMessage() ? 1 : 2;
   return type << 28 | message.status << 16 | message.data1 << 8 | message.data2;
+}
+
+void discardTakes(Engine& engine) {
+  for (const Take& take : decodeTakeList(engine.readTakes())) engine.removeTake(take.id);
 }
 
 void performTouchAction(Engine& engine, RandomSource& random) {
@@ -174,7 +174,6 @@ void releaseAllSources(Engine& engine) {
     engine.setParameter(id, 0);
   }
   engine.setRecording(false);
-  discardTakes(engine);
 }
 
 }  // namespace gatefold::test

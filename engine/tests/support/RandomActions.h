@@ -34,8 +34,8 @@ void performMidiAction(Engine& engine, RandomSource& random, double timeSeconds)
 bool performStateAction(Engine& engine, RandomSource& random);
 
 // Ends whatever drives the pad, as a user would: lift, note-offs, and Engage, Latch and Play off.
-// Also stops Record and discards the takes. Renders a block of 0 frames, so the caller must own the
-// audio thread.
+// Also stops Record. Renders a block of 0 frames, so the caller must own the audio thread.
 void releaseAllSources(Engine& engine);
+void discardTakes(Engine& engine);
 
 }  // namespace gatefold::test
