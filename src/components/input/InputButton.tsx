@@ -14,11 +14,11 @@ function selectSourceName({
   source,
   devices,
   activeDeviceId,
-}: InputState): string {
+}: InputState): string | undefined {
   if (source === 'demoLoop') {
     return 'Demo loop';
   }
-  return devices.find(({id}) => id === activeDeviceId)?.name ?? 'None';
+  return devices.find(({id}) => id === activeDeviceId)?.name;
 }
 
 interface InputButtonProps {
@@ -30,8 +30,8 @@ export function InputPill({onPress}: InputButtonProps): React.JSX.Element {
   const name = useInput(selectSourceName);
   return (
     <Button
-      label={`Input: ${name}`}
-      text={name}
+      label={`Input: ${name ?? 'None'}`}
+      text={name ?? 'No input'}
       icon={AudioLines}
       onPress={onPress}
       style={styles.pill}
@@ -45,7 +45,7 @@ export function InputCaption({
   children,
 }: React.PropsWithChildren<InputButtonProps>): React.JSX.Element {
   const {colors} = useTheme();
-  const label = `Input: ${useInput(selectSourceName)}`;
+  const label = `Input: ${useInput(selectSourceName) ?? 'None'}`;
   return (
     <Touchable label={label} onPress={onPress}>
       {children}

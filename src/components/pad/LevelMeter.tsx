@@ -15,13 +15,13 @@ const CLIPPING_LEVEL = 0.99;
 
 interface LevelMeterProps {
   liveStatus: LiveStatus;
-  top: number;
+  height: number;
 }
 
 /** The input's peak level on a decibel scale; red while the input clips. */
 export function LevelMeter({
   liveStatus,
-  top,
+  height,
 }: LevelMeterProps): React.JSX.Element {
   const {status} = liveStatus;
   const barWidth = useDerivedValue(() => {
@@ -39,7 +39,7 @@ export function LevelMeter({
   }));
 
   return (
-    <View style={[styles.meter, {top}]}>
+    <View style={[styles.meter, {height}]}>
       <PadCaption text="In" />
       <View testID="input-meter" style={styles.track}>
         <Animated.View
@@ -55,6 +55,7 @@ export function LevelMeter({
 const styles = StyleSheet.create({
   meter: {
     position: 'absolute',
+    top: 0,
     right: space.lg,
     flexDirection: 'row',
     alignItems: 'center',

@@ -38,6 +38,8 @@ export function LiveText({
   const animatedProps = useAnimatedProps<TextInputProps & {text: string}>(
     () => ({
       text: text.value,
+      // The first render shows `defaultValue`; later updates apply `text`.
+      defaultValue: text.value,
     }),
   );
   return (

@@ -13,6 +13,7 @@ import {useAccentColor} from '../../hooks/useAccentColor';
 import {useSettings} from '../../hooks/useStores';
 import {getEnvelopeLevel} from '../../services/engine/displayFormulas';
 import {RING_RADIUS} from './PadCursor';
+import type {PadSize} from './padState';
 import type {PadLayerProps} from './usePadValues';
 
 const WIDTH = 72;
@@ -41,10 +42,33 @@ function sampleEnvelope(
   });
 }
 
-/** The gain over one cycle at the current depth, drawn below the cursor where there is room. */
+/** Places the curve below the cursor, else above it, else on the side with more room. */
+function getFramePosition(
+  x: number,
+  y: number,
+  {width, height}: PadSize,
+): {left: number; top: number} {
+  'worklet';
+  const cursorX = x * width;
+  const cursorY = (1 - y) * height;
+  const left = clamp(cursorX - WIDTH / 2, space.sm, width - WIDTH - space.sm);
+  if (cursorY + CURSOR_DISTANCE + HEIGHT <= height - LABEL_CLEARANCE) {
+    return {left, top: cursorY + CURSOR_DISTANCE};
+  }
+  if (cursorY - CURSOR_DISTANCE - HEIGHT >= space.sm) {
+    return {left, top: cursorY - CURSOR_DISTANCE - HEIGHT};
+  }
+  return {
+    left:
+      x < 0.5 ? cursorX + CURSOR_DISTANCE : cursorX - CURSOR_DISTANCE - WIDTH,
+    top: cursorY - HEIGHT / 2,
+  };
+}
+
+/** The gain over one cycle at the current depth, beside the cursor. */
 export function MiniEnvelope({pad, size}: PadLayerProps): React.JSX.Element {
   const {x, y, phase, depth, isEngaged, heldOpacity} = pad;
-  const {width, height} = size;
+
   const accentColor = useAccentColor();
   const isMotionReduced = useReducedMotion();
   const riseFall = useSettings(state => state.effect.riseFall);
@@ -72,19 +96,10 @@ export function MiniEnvelope({pad, size}: PadLayerProps): React.JSX.Element {
   }));
 
   const frameStyle = useAnimatedStyle(() => {
-    const cursorY = (1 - y.value) * height;
-    const fitsBelow =
-      cursorY + CURSOR_DISTANCE + HEIGHT <= height - LABEL_CLEARANCE;
-    const top = fitsBelow
-      ? cursorY + CURSOR_DISTANCE
-      : cursorY - CURSOR_DISTANCE - HEIGHT;
-    const left = x.value * width - WIDTH / 2;
+    const {left, top} = getFramePosition(x.value, y.value, size);
     return {
       opacity: heldOpacity.value,
-      transform: [
-        {translateX: clamp(left, space.sm, width - WIDTH - space.sm)},
-        {translateY: Math.max(space.xs, top)},
-      ],
+      transform: [{translateX: left}, {translateY: top}],
     };
   });
   const markerStyle = useAnimatedStyle(() => {

@@ -5,15 +5,12 @@ import Svg, {Line} from 'react-native-svg';
 import {darkSurface, space} from '../../design/tokens';
 import {useAccentColor} from '../../hooks/useAccentColor';
 import {useSharedField} from '../../hooks/useSharedField';
-import {REVERSE_THRESHOLD} from '../../services/engine/displayFormulas';
 import type {EffectSettings, ReverseMode} from '../../types/settings';
 import {PadCaption} from './PadCaption';
-import type {PadSize} from './padState';
+import {getPadHeaderLayout} from './padHeaderLayout';
 import type {PadLayerProps} from './usePadValues';
 
 const REVERSED_OPACITY = 0.16;
-/** A band of at least this height has room for the readout. */
-const READOUT_CLEARANCE = 68;
 
 /** Returns the Reverse setting as it applies: only a roll with some intensity reverses. */
 export function selectReverseMode({
@@ -25,18 +22,6 @@ export function selectReverseMode({
     effect.fxMode === 'roll' &&
     (effect.reverse === 'always' || effect.intensity > 0);
   return canReverse ? effect.reverse : 'never';
-}
-
-function getBandHeight({height}: PadSize): number {
-  return Math.round(height * (1 - REVERSE_THRESHOLD));
-}
-
-/** Returns the readout's offset: inside the band where it fits, otherwise below its line. */
-export function getReadoutTop(size: PadSize, mode: ReverseMode): number {
-  const bandHeight = getBandHeight(size);
-  return mode !== 'never' && bandHeight < READOUT_CLEARANCE
-    ? bandHeight + space.xs
-    : space.sm;
 }
 
 interface ReverseBandProps extends PadLayerProps {
@@ -54,15 +39,14 @@ export function ReverseBand({
   const tintStyle = useAnimatedStyle(() => ({
     opacity: isReversed.value ? REVERSED_OPACITY : 0,
   }));
-  const height = getBandHeight(size);
-  const hasReadout = height >= READOUT_CLEARANCE;
+  const {bandHeight, isReadoutBelowBand} = getPadHeaderLayout(size, true);
 
   return (
     <View
       style={[
         styles.band,
-        hasReadout ? styles.captionAtEnd : styles.captionAtStart,
-        {height},
+        isReadoutBelowBand ? styles.captionAtStart : styles.captionAtEnd,
+        {height: bandHeight},
       ]}>
       {mode === 'top' && (
         <>
@@ -93,11 +77,7 @@ const styles = StyleSheet.create({
     right: 0,
     paddingHorizontal: space.lg,
   },
-  captionAtStart: {
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-    paddingBottom: space.xs,
-  },
+  captionAtStart: {alignItems: 'flex-start', justifyContent: 'center'},
   captionAtEnd: {
     alignItems: 'flex-end',
     justifyContent: 'flex-end',

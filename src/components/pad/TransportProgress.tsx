@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
     transformOrigin: 'left',
   },
   dot: {width: 8, height: 8, borderRadius: radius.pill},
-  title: {flexShrink: 1, color: darkSurface.text},
+  title: {flexShrink: 1, maxWidth: 112, color: darkSurface.text},
   progress: {width: 88, textAlign: 'right'},
 });

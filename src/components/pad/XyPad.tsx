@@ -1,26 +1,24 @@
 import React, {memo, useState} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {darkSurface, radius, space} from '../../design/tokens';
+import {darkSurface, radius} from '../../design/tokens';
 import type {LiveStatus} from '../../hooks/useLiveStatus';
 import {useSettings} from '../../hooks/useStores';
 import {LevelMeter} from './LevelMeter';
 import {MiniEnvelope} from './MiniEnvelope';
 import {PadCursor} from './PadCursor';
 import {PadGrid} from './PadGrid';
+import {getPadHeaderLayout} from './padHeaderLayout';
 import {PadPrompt} from './PadPrompt';
 import {PadReadout} from './PadReadout';
 import type {PadSize} from './padState';
 import {PlaybackPath} from './PlaybackPath';
-import {ReverseBand, getReadoutTop, selectReverseMode} from './ReverseBand';
+import {ReverseBand, selectReverseMode} from './ReverseBand';
 import {TransportProgress} from './TransportProgress';
 import {usePadAccessibility} from './usePadAccessibility';
 import {usePadTouch} from './usePadTouch';
 import {usePadValues} from './usePadValues';
 import {ZoneLabels} from './ZoneLabels';
-
-/** Below this height the reverse band is too thin for the meter's usual margin. */
-const SHORT_PAD_HEIGHT = 260;
 
 interface XyPadProps {
   liveStatus: LiveStatus;
@@ -38,6 +36,7 @@ export const XyPad = memo(function XyPadView({
   const accessibilityProps = usePadAccessibility(touch, applyTouch);
   const pad = usePadValues(liveStatus, touch);
   const reverseMode = useSettings(selectReverseMode);
+  const header = getPadHeaderLayout(size, reverseMode !== 'never');
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     // A screen that another one covers can be laid out with no area.
@@ -64,17 +63,17 @@ export const XyPad = memo(function XyPadView({
               <ZoneLabels pad={pad} size={size} />
               <LevelMeter
                 liveStatus={liveStatus}
-                top={size.height < SHORT_PAD_HEIGHT ? space.sm : space.lg}
+                height={header.meterRowHeight}
               />
+              <MiniEnvelope pad={pad} size={size} />
               <TransportProgress liveStatus={liveStatus} />
               <PadCursor pad={pad} size={size} />
-              <MiniEnvelope pad={pad} size={size} />
               <PadPrompt pad={pad} liveStatus={liveStatus} />
             </View>
           )}
         </View>
       </GestureDetector>
-      <PadReadout pad={pad} top={getReadoutTop(size, reverseMode)} />
+      <PadReadout pad={pad} top={header.readoutTop} />
     </View>
   );
 });

@@ -1,6 +1,6 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {clamp, useAnimatedStyle} from 'react-native-reanimated';
 import {useShallow} from 'zustand/react/shallow';
 import {darkSurface, space} from '../../design/tokens';
 import {useSettings} from '../../hooks/useStores';
@@ -12,8 +12,9 @@ import type {PadLayerProps, PadValues} from './usePadValues';
 const INACTIVE_OPACITY = 0.62;
 const MIN_FONT_SIZE = 9;
 const MAX_FONT_SIZE = 13;
-/** The widest label, "1/16T", with a margin, in multiples of the font size. */
-const LABEL_WIDTH_EM = 3.2;
+/** The room that one character needs, margin included, in multiples of the font size. */
+const CHARACTER_WIDTH_EM = 0.62;
+const FONT_SIZE_PER_ZONE_WIDTH = 0.28;
 
 interface ZoneLabelProps {
   pad: PadValues;
@@ -52,16 +53,19 @@ function ZoneLabel({
 export function ZoneLabels({pad, size}: PadLayerProps): React.JSX.Element {
   const labels = getZoneLabels(useSettings(useShallow(selectRateSettings)));
   const zoneWidth = size.width / ZONE_COUNT;
-  const stride = zoneWidth / LABEL_WIDTH_EM < MIN_FONT_SIZE ? 2 : 1;
-  const fontSize =
-    stride === 1
-      ? Math.min(MAX_FONT_SIZE, zoneWidth / LABEL_WIDTH_EM)
-      : MIN_FONT_SIZE + 1;
+  const fontSize = clamp(
+    zoneWidth * FONT_SIZE_PER_ZONE_WIDTH,
+    MIN_FONT_SIZE,
+    MAX_FONT_SIZE,
+  );
+  const isCrowded = labels.some(
+    text => text.length * CHARACTER_WIDTH_EM * fontSize > zoneWidth,
+  );
   return (
     <View testID="pad-labels" style={StyleSheet.absoluteFill}>
       {labels.map(
         (text, index) =>
-          index % stride === 0 && (
+          (!isCrowded || index % 2 === 1) && (
             <ZoneLabel
               key={index}
               pad={pad}

@@ -22,14 +22,9 @@ export function getZoneCenter(zoneIndex: number): number {
   return (zoneIndex + 0.5) / ZONE_COUNT;
 }
 
-function formatHzValue(hz: number): string {
-  'worklet';
-  return String(Number(hz.toFixed(hz < 1 ? 2 : 1)));
-}
-
 export function formatHz(hz: number): string {
   'worklet';
-  return `${formatHzValue(hz)} Hz`;
+  return `${Number(hz.toFixed(hz < 1 ? 2 : 1))} Hz`;
 }
 
 export function formatRateAt(x: number, settings: RateSettings): string {
@@ -48,7 +43,7 @@ export function getZoneLabels({
   return beatMode === 'beat'
     ? DIVISION_LABELS
     : DIVISION_LABELS.map((_, zoneIndex) =>
-        formatHzValue(getFreeHz(getZoneCenter(zoneIndex), minHz, maxHz)),
+        getFreeHz(getZoneCenter(zoneIndex), minHz, maxHz).toPrecision(2),
       );
 }
 

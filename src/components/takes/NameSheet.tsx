@@ -64,8 +64,7 @@ function TakeSheet({entry, isVisible}: TakeSheetProps): React.JSX.Element {
         detail={formatBarCount(take.lengthBeats)}
         error={
           nameError ??
-          (errorMessage &&
-            `${errorMessage} Your take is still here: press Save to try again.`)
+          (errorMessage && `${errorMessage} Your take is not lost.`)
         }
         leading={
           <RecordingThumbnail

@@ -5,7 +5,7 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import {useTheme} from '../../design/theme';
-import {radius, space} from '../../design/tokens';
+import {radius} from '../../design/tokens';
 import {useAccentColor} from '../../hooks/useAccentColor';
 import type {LiveStatus} from '../../hooks/useLiveStatus';
 import {useSettings} from '../../hooks/useStores';
@@ -14,8 +14,8 @@ import {formatBpm} from './bpmText';
 
 /** The standalone clock is always in 4/4. */
 const BEAT_INDEXES = [0, 1, 2, 3];
-const DOT_SIZE = 14;
-const DOT_PITCH = DOT_SIZE + space.sm;
+const DOT_SIZE = 12;
+const DOT_PITCH = 18;
 
 /** The running tempo, and the current beat of the bar. */
 export function BeatIndicator({

@@ -10,6 +10,9 @@ import {Touchable} from '../../ui/Touchable';
 import {BPM_RANGE_MESSAGE, formatBpm, parseBpm} from './bpmText';
 
 const ERROR_DURATION_MS = 5000;
+/** These fit "300" and "299.99" at the largest font scale. */
+const INPUT_WIDTH = 48;
+const WIDE_INPUT_WIDTH = 74;
 
 /** The standalone tempo. Its unit is the button that opens the tempo sheet. */
 export function BpmField({
@@ -57,6 +60,10 @@ export function BpmField({
   }
 
   const {fontFamily, fontSize} = typography.bodyStrong;
+  const value = isMidiClockLocked
+    ? 'MIDI'
+    : draftText ?? formatBpm(standaloneBpm);
+  const width = value.length > 3 ? WIDE_INPUT_WIDTH : INPUT_WIDTH;
   return (
     <View
       style={[
@@ -71,9 +78,7 @@ export function BpmField({
       <TextInput
         aria-label="BPM"
         aria-invalid={hasError}
-        value={
-          isMidiClockLocked ? 'MIDI' : draftText ?? formatBpm(standaloneBpm)
-        }
+        value={value}
         readOnly={isMidiClockLocked}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
@@ -84,7 +89,10 @@ export function BpmField({
         selectTextOnFocus
         disableFullscreenUI
         maxFontSizeMultiplier={maxFontScales.control}
-        style={[styles.input, {fontFamily, fontSize, color: colors.text}]}
+        style={[
+          styles.input,
+          {width, fontFamily, fontSize, color: colors.text},
+        ]}
       />
       <Touchable
         label="Tempo"
@@ -111,7 +119,6 @@ const styles = StyleSheet.create({
   field: {flexDirection: 'row', borderRadius: radius.pill},
   outlined: {outlineStyle: 'solid', outlineWidth: 1.5},
   input: {
-    width: 62,
     padding: 0,
     paddingLeft: space.sm,
     textAlign: 'center',
