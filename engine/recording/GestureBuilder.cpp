@@ -34,14 +34,20 @@ bool isSameState(const GestureSample& left, const GestureSample& right) {
   return !left.isTouching || (left.x == right.x && left.y == right.y);
 }
 
-// Returns the state at beat 0 and each later change, at distinct beats counted from `startBeats`.
+// A lift and a touch-down on one beat are both kept: they are a new engage, or a tap.
+bool isSupersededBy(const GestureSample& previous, const GestureSample& current) {
+  return current.beats == previous.beats &&
+         (current.beats == 0 || current.isTouching == previous.isTouching);
+}
+
+// Returns the state at beat 0 and each later change, with beats counted from `startBeats`.
 std::vector<GestureSample> extractChanges(std::span<const GestureSample> samples, double startBeats,
                                           double durationBeats, int lengthBeats) {
   std::vector<GestureSample> changes = {{.x = 0.5, .y = 0.5, .isTouching = false}};
   for (GestureSample sample : samples) {
     sample.beats = std::max(changes.back().beats, snapToLine(sample.beats - startBeats));
     if (sample.beats >= lengthBeats || sample.beats > durationBeats + kElapsedBeatsTolerance) break;
-    if (sample.beats == changes.back().beats) changes.pop_back();
+    if (isSupersededBy(changes.back(), sample)) changes.pop_back();
     if (changes.empty() || !isSameState(changes.back(), sample)) changes.push_back(sample);
   }
   return changes;
@@ -51,11 +57,11 @@ std::vector<GestureSample> extractChanges(std::span<const GestureSample> samples
 double estimateStartSeconds(std::span<const GestureSample> changes) {
   if (changes.size() < 2) return 0;
   const GestureSample& first = changes[1];
-  // One change gives no tempo and cannot reach the point limits, so it counts as the end of a hold.
-  if (changes.size() == 2) return first.seconds - kMinHoldSeconds * 2;
-
-  std::size_t index = 2;
+  std::size_t index = 1;
   while (index + 1 < changes.size() && changes[index].beats < first.beats + 1) ++index;
+  // Changes on a single beat give no tempo; they count as the end of a hold.
+  if (changes[index].beats == first.beats) return first.seconds - kMinHoldSeconds * 2;
+
   const double secondsPerBeat =
       (changes[index].seconds - first.seconds) / (changes[index].beats - first.beats);
   return first.seconds - first.beats * secondsPerBeat;

@@ -18,9 +18,10 @@ bool isBarTouched(std::span<const GestureSample> samples, double barStartBeats) 
         samples.begin(), samples.end(),
         [beats](const GestureSample& sample) { return sample.beats <= beats; });
   };
-  auto first = findFirstAfter(barStartBeats + kElapsedBeatsTolerance);
-  // The preceding sample is the state at the start of the bar.
-  if (first != samples.begin()) --first;
+  auto first = findFirstAfter(barStartBeats - kElapsedBeatsTolerance);
+  // With no sample on the line, the preceding one is the state at the start of the bar.
+  const bool hasSampleOnLine = first != findFirstAfter(barStartBeats + kElapsedBeatsTolerance);
+  if (!hasSampleOnLine && first != samples.begin()) --first;
   const auto last = findFirstAfter(barStartBeats + kBarBeats - kElapsedBeatsTolerance);
   return std::any_of(first, last, [](const GestureSample& sample) { return sample.isTouching; });
 }

@@ -85,6 +85,17 @@ TEST_CASE("crossing the reverse threshold gives the old and the new position at 
         Points{{0, 0.5, 0.85, true}, {0.01, 0.5, 0.85, true}, {0.01, 0.5, 0.86, true}});
 }
 
+TEST_CASE("a lift and a touch-down on one beat are both kept") {
+  Points performance;
+  SUBCASE("as a new engage") {
+    performance = {{0, 0.3, 0.4, true}, {1, 0.3, 0.4, false}, {1, 0.3, 0.4, true}};
+  }
+  SUBCASE("as a tap") {
+    performance = {{0, 0.5, 0.5, false}, {1, 0.3, 0.4, true}, {1, 0.3, 0.4, false}};
+  }
+  CHECK(buildFromPerformance(performance, 0, 4).points == performance);
+}
+
 TEST_CASE("a hold does not drift toward the next move") {
   const Gesture gesture = buildFromPerformance({{0, 0.5, 0.2, true}, {3, 0.5, 0.7, true}}, 0, 4);
   CHECK(interpolatePoints(gesture.points, 2.99).y == 0.2);

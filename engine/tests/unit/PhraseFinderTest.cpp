@@ -29,6 +29,10 @@ TEST_CASE("a touch from bar line to bar line is a one-bar phrase despite roundin
   CHECK(findLastPhrase(createTouches({4 - 1e-9, 8 + 1e-9}), 10, 8) == BeatRange{4, 4});
 }
 
+TEST_CASE("a tap of no duration on a bar line touches that bar") {
+  CHECK(findLastPhrase(createTouches({4, 4}), 10, 8) == BeatRange{4, 4});
+}
+
 TEST_CASE("a bar that has not begun is not part of the phrase") {
   CHECK(findLastPhrase(createTouches({4}), 8, 8) == BeatRange{4, 4});
 }
