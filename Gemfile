@@ -9,7 +9,9 @@ gem 'xcodeproj', '< 1.26.0'
 gem 'concurrent-ruby', '< 1.3.4'
 
 # Ruby 3.4 removed these from the default gems.
+gem 'base64'
 gem 'benchmark'
 gem 'bigdecimal'
 gem 'logger'
 gem 'mutex_m'
+gem 'nkf'
