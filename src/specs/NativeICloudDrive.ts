@@ -24,6 +24,7 @@ export type NativeLocalFile = {
 };
 
 export type NativeICloudListing = {
+  /** A hash of the identity token; comparable only within one process. */
   accountKey: string;
   metadataItems: NativeMetadataItem[];
   /** Includes hidden files, such as ".<name>.icloud" placeholders. */

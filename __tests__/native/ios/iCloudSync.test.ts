@@ -6,8 +6,19 @@ import {FakeICloudDrive} from './support/fakeICloudDrive';
 
 describe('the sync service over the iCloud store', () => {
   let drive;
+  let fileSystem;
   let services;
   let fileName;
+
+  function startServices() {
+    const store = new ICloudStore(drive, async () => true);
+    return startLibraryServices({
+      cloudProvider: {name: 'iCloud Drive', store, consent: null},
+      changeNotifier: null,
+      fileSystem,
+      rootDirectory: '/appGroup',
+    });
+  }
 
   function waitForBadges(expectedBadgesByName) {
     return waitUntil(() => {
@@ -19,13 +30,8 @@ describe('the sync service over the iCloud store', () => {
 
   beforeEach(async () => {
     drive = new FakeICloudDrive();
-    const store = new ICloudStore(drive, async () => true);
-    services = startLibraryServices({
-      cloudProvider: {name: 'iCloud Drive', store, consent: null},
-      changeNotifier: null,
-      fileSystem: createMemoryFileSystem(),
-      rootDirectory: '/appGroup',
-    });
+    fileSystem = createMemoryFileSystem();
+    services = startServices();
     const points = [{tBeats: 0, x: 0.5, y: 1, touching: true}];
     const draft = await services.library.saveDraft({
       points,
@@ -55,6 +61,49 @@ describe('the sync service over the iCloud store', () => {
     await waitForBadges({Sweep: 'synced'});
 
     expect(readFile).not.toHaveBeenCalled();
+  });
+
+  test('a process with a different identity token reads no synced file', async () => {
+    drive.reportMetadata(fileName);
+    await waitForBadges({Sweep: 'synced'});
+    services.stopServices();
+
+    drive.accountKey = 'extension';
+    const readFile = jest.spyOn(drive, 'readFile');
+    const listFiles = jest.spyOn(drive, 'listFiles');
+    services = startServices();
+    await waitUntil(() => {
+      expect(listFiles).toHaveBeenCalled();
+      expect(services.sync.state.getState().isSyncing).toBe(false);
+    });
+
+    expect(readFile).not.toHaveBeenCalled();
+  });
+
+  test('a synced recording is uploaded to a new account', async () => {
+    drive.reportMetadata(fileName);
+    await waitForBadges({Sweep: 'synced'});
+
+    drive.switchAccount('second');
+
+    await waitUntil(() =>
+      expect(drive.files.get(fileName).content).toContain('Sweep'),
+    );
+  });
+
+  test('a newer file of the same name in a new account is downloaded', async () => {
+    drive.reportMetadata(fileName);
+    await waitForBadges({Sweep: 'synced'});
+    const newerVersion = {
+      ...JSON.parse(drive.files.get(fileName).content),
+      name: 'Build',
+      updatedAt: '2100-01-01T00:00:00.000Z',
+    };
+
+    drive.switchAccount('second');
+    drive.putSyncedFile(fileName, JSON.stringify(newerVersion));
+
+    await waitForBadges({Build: 'synced'});
   });
 
   test('a full quota shows the error badge', async () => {

@@ -15,6 +15,13 @@ import {groupDuplicates, mergeDuplicates} from './iCloudDuplicates';
 import {createLocalEntry, listFileEntries} from './iCloudEntries';
 import {ignoreNotFound, throwCloudError} from './iCloudErrors';
 
+/**
+ * The app and the extension share sync records, so they must report one key,
+ * but their identity tokens may differ. No key per account is needed: a revision
+ * identifies a file on this device, so it never matches another account's file.
+ */
+const SHARED_ACCOUNT_KEY = 'iCloud';
+
 interface ListingSnapshot {
   accountKey: string;
   metadataItems: NativeMetadataItem[];
@@ -47,7 +54,7 @@ export class ICloudStore implements CloudStore {
   }
 
   async list(): Promise<CloudListing> {
-    const {accountKey, entryGroups} = await this.refreshSnapshot();
+    const {entryGroups} = await this.refreshSnapshot();
     // A download that fails to start leaves `isDownloaded` false, and the next listing retries.
     await Promise.allSettled(
       [...entryGroups.values()]
@@ -56,7 +63,7 @@ export class ICloudStore implements CloudStore {
         .map(entry => this.drive.startDownload(entry.fileName)),
     );
     return {
-      accountKey,
+      accountKey: SHARED_ACCOUNT_KEY,
       entries: [...entryGroups].map(([fileName, entries]) =>
         mergeDuplicates(fileName, entries),
       ),

@@ -92,6 +92,14 @@ export class FakeICloudDrive {
     this.reportMetadata(fileName);
   }
 
+  /** Signs in to an account whose container is empty. */
+  switchAccount(accountKey) {
+    this.accountKey = accountKey;
+    this.files.clear();
+    this.metadataItems.clear();
+    this.listeners.forEach(listener => listener());
+  }
+
   private getFile(fileName) {
     if (!this.files.has(fileName)) {
       throw createNativeError('notFound');
