@@ -7,4 +7,5 @@ find . \( -name '*.h' -o -name '*.cpp' \) -print0 | xargs -0 clang-format-22 --d
 
 # The JSI binding needs generated headers, so `npm run check:platforms` compiles it instead.
 find . -name '*.cpp' -not -path './bindings/jsi/*' -print0 |
-  xargs -0 -P "$(nproc)" -I {} clang-tidy-22 --quiet {} -- -std=c++20 -Wall -Wextra -I.
+  xargs -0 -P "$(nproc)" -I {} clang-tidy-22 --quiet {} -- -std=c++20 -Wall -Wextra -I. \
+    '-DGATEFOLD_FIXTURE_DIRECTORY="tests/fixtures"'
