@@ -29,7 +29,7 @@ test('reports a sync in progress', () => {
 test.each(['offline', 'signedOut'])('does not present %s as an error', code => {
   expect(describeStatus({failure: {code, message: ''}})).toMatchObject({
     kind: 'unavailable',
-    title: 'Recordings stay on this device',
+    title: 'Sync is paused',
   });
 });
 

@@ -98,7 +98,7 @@ export const radius = {
 
 export const sizes = {touchTarget: 44, row: 56, icon: 20} as const;
 
-export const opacities = {pressed: 0.6, disabled: 0.4, backdrop: 0.5} as const;
+export const opacities = {pressed: 0.6, disabled: 0.4, backdrop: 0.55} as const;
 
 /** Values for the `boxShadow` style. */
 export const shadows = {

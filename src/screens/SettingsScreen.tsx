@@ -80,15 +80,14 @@ export function SettingsScreen({
             }
           />
           <View style={styles.columns}>
-            {columnCount === 2 && renderColumn([envelope, feel, midi])}
+            {columnCount === 2 && renderColumn([envelope, feel, midi, cloud])}
             {columnCount === 3 && renderColumn([envelope, midi])}
             {columnCount === 3 && renderColumn([feel, cloud])}
             <RecordingList
               ref={listRef}
               contentStyle={columnPadding}
               openOverlay={openOverlay}>
-              {isSingleColumn && [envelope, feel, midi]}
-              {columnCount < 3 && cloud}
+              {isSingleColumn && [envelope, feel, midi, cloud]}
             </RecordingList>
           </View>
         </View>

@@ -92,6 +92,7 @@ function SheetPanel({
   ));
   const panelStyle = {
     backgroundColor: colors.card,
+    borderColor: colors.divider,
     paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
   };
 
@@ -161,6 +162,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     boxShadow: shadows.floating,
   },
   widePanel: {maxWidth: 640},

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {radius, shadows, space} from '../design/tokens';
 import {AppText} from './AppText';
@@ -28,8 +28,14 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): React.JSX.Element {
+  // A double tap on the opening control must not reach the confirm button.
+  const [isPresented, setIsPresented] = useState(false);
   return (
-    <Overlay isVisible={isVisible} onClose={onCancel} transition="fade">
+    <Overlay
+      isVisible={isVisible}
+      onPresentedChange={setIsPresented}
+      onClose={onCancel}
+      transition="fade">
       <View style={styles.container}>
         <Card
           role="alertdialog"
@@ -52,6 +58,7 @@ export function ConfirmDialog({
             <Button
               label={confirmLabel}
               variant="danger"
+              isDisabled={!isPresented || !isVisible}
               onPress={onConfirm}
               style={styles.action}
             />

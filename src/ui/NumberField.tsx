@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     columnGap: space.xl,
     rowGap: space.md,
   },
-  field: {flexGrow: 1, flexBasis: 164},
+  field: {flexGrow: 1, flexBasis: 156},
   input: {paddingHorizontal: 0, textAlign: 'center'},
 });

@@ -8,7 +8,7 @@ import {opacities} from '../design/tokens';
 import {useRootSize} from './RootSize';
 import {useOverlayRegistration} from './Screen';
 
-const ENTER_DURATION_MS = 220;
+const ENTER_DURATION_MS = 280;
 const EXIT_DURATION_MS = 160;
 
 export interface OverlayControl {
@@ -19,6 +19,8 @@ export interface OverlayControl {
 
 interface OverlayProps extends OverlayControl {
   transition: 'rise' | 'fade';
+  /** Called at the end of the enter animation (true) and of the exit animation (false). */
+  onPresentedChange?: (isPresented: boolean) => void;
   children: React.ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function Overlay({
   isVisible,
   onClose,
   transition,
+  onPresentedChange,
   children,
 }: OverlayProps): React.JSX.Element | null {
   const {colors} = useTheme();
@@ -41,6 +44,11 @@ export function Overlay({
 
   if (!isVisible && !isPresented) {
     return null;
+  }
+
+  function changePresented(value: boolean): void {
+    setIsPresented(value);
+    onPresentedChange?.(value);
   }
 
   // Disabled at first, so that a double tap on the opening control does not close it.
@@ -88,9 +96,9 @@ export function Overlay({
         backdropTransitionOutTiming={EXIT_DURATION_MS}
         useNativeDriver
         onBackButtonPress={onClose}
-        onModalShow={() => setIsPresented(true)}
+        onModalShow={() => changePresented(true)}
         onModalWillHide={Keyboard.dismiss}
-        onModalHide={() => setIsPresented(false)}
+        onModalHide={() => changePresented(false)}
         style={styles.modal}>
         {children}
       </Modal>

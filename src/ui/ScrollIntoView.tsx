@@ -1,11 +1,19 @@
-import React, {createContext, useCallback, useContext, useRef} from 'react';
+import React, {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import type {ScrollViewProps, StyleProp, ViewStyle} from 'react-native';
+import {space} from '../design/tokens';
 
 const RevealContext = createContext<((target: View) => void) | null>(null);
 
 interface ScrollViewportProps {
-  /** Must keep its identity, or every `ScrollIntoView` renders again. */
+  /** Must keep its identity, or every `ScrollIntoView` scrolls again. */
   scrollToOffset: (offset: number) => void;
   style: StyleProp<ViewStyle>;
   /** Renders the scroll view or list, which must receive `onScroll`. */
@@ -20,26 +28,29 @@ export function ScrollViewport({
 }: ScrollViewportProps): React.JSX.Element {
   const viewportRef = useRef<View>(null);
   const scrollOffset = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
 
   const revealTarget = useCallback(
     (target: View) => {
-      viewportRef.current?.measureInWindow((_x, top, _width, height) => {
-        target.measureInWindow(
-          (_targetX, targetTop, _targetWidth, targetHeight) => {
-            const overflow = targetTop + targetHeight - (top + height);
-            const distance = Math.min(overflow, targetTop - top);
-            if (distance > 0) {
-              scrollToOffset(scrollOffset.current + distance);
-            }
-          },
-        );
+      viewportRef.current?.measureInWindow((_viewportLeft, viewportTop) => {
+        target.measureInWindow((_left, top, _width, height) => {
+          const spaceAbove = top - viewportTop;
+          const overflow = spaceAbove + height + space.md - viewportHeight;
+          const distance = Math.min(overflow, spaceAbove);
+          if (distance > 0) {
+            scrollToOffset(scrollOffset.current + distance);
+          }
+        });
       });
     },
-    [scrollToOffset],
+    [scrollToOffset, viewportHeight],
   );
 
   return (
-    <View ref={viewportRef} collapsable={false} style={style}>
+    <View
+      ref={viewportRef}
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      style={style}>
       <RevealContext value={revealTarget}>
         {children(event => {
           scrollOffset.current = event.nativeEvent.contentOffset.y;
@@ -49,23 +60,30 @@ export function ScrollViewport({
   );
 }
 
-/** Scrolls its children into view if they first appear below the visible area. */
+interface ScrollIntoViewProps {
+  isEnabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: React.ReactNode;
+}
+
+/** Scrolls down to its children when they appear, and when the keyboard shrinks the viewport. */
 export function ScrollIntoView({
+  isEnabled = true,
+  style,
   children,
-}: React.PropsWithChildren): React.JSX.Element {
+}: ScrollIntoViewProps): React.JSX.Element {
   const revealTarget = useContext(RevealContext);
   const viewRef = useRef<View>(null);
-  const hasAppeared = useRef(false);
+  const [hasLayout, setHasLayout] = useState(false);
 
-  function handleLayout(): void {
-    if (!hasAppeared.current && viewRef.current !== null) {
-      hasAppeared.current = true;
+  useEffect(() => {
+    if (isEnabled && hasLayout && viewRef.current !== null) {
       revealTarget?.(viewRef.current);
     }
-  }
+  }, [hasLayout, isEnabled, revealTarget]);
 
   return (
-    <View ref={viewRef} onLayout={handleLayout}>
+    <View ref={viewRef} onLayout={() => setHasLayout(true)} style={style}>
       {children}
     </View>
   );

@@ -5,10 +5,11 @@ import {useTheme} from '../design/theme';
 import {maxFontScales, radius, space} from '../design/tokens';
 import {AppText} from './AppText';
 import {ErrorText} from './ErrorText';
+import {ScrollIntoView} from './ScrollIntoView';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
-  /** Secondary text at the end of the label's line. */
+  /** Text that follows the label. */
   detail?: string;
   error?: string | null;
   /** Controls before and after the input, on its line. */
@@ -42,12 +43,17 @@ export function TextField({
   };
 
   return (
-    <View style={styles.field}>
+    <ScrollIntoView isEnabled={isFocused} style={styles.field}>
       <View style={styles.labels}>
-        <AppText variant="control" color="textSecondary">
-          {label}
-        </AppText>
-        {detail !== undefined && <AppText variant="control">{detail}</AppText>}
+        <AppText variant="control">{label}</AppText>
+        {detail !== undefined && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScales.control}>
+            {detail}
+          </AppText>
+        )}
       </View>
       <View style={styles.inputLine}>
         {leading}
@@ -74,17 +80,13 @@ export function TextField({
         {trailing}
       </View>
       {error !== null && <ErrorText message={error} />}
-    </View>
+    </ScrollIntoView>
   );
 }
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  labels: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
+  labels: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   inputLine: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   input: {
     flex: 1,

@@ -5,8 +5,10 @@ import {useTheme} from '../../design/theme';
 import {accents, darkSurface, radius, space} from '../../design/tokens';
 import {getEnvelopeLevel} from '../../services/engine/displayFormulas';
 import type {EffectSettings} from '../../types/settings';
+import {useIsShortWindow} from '../../ui/RootSize';
 
 const HEIGHT = 88;
+const SHORT_WINDOW_HEIGHT = 60;
 const VERTICAL_INSET = 10;
 /** A multiple of 100, so that a sample falls on the peak at every slider step. */
 const SEGMENT_COUNT = 200;
@@ -16,12 +18,13 @@ const GRID_PHASES = [0.25, 0.5, 0.75];
 function buildGainPoints(
   {riseFall, curve, intensity}: EffectSettings,
   width: number,
+  height: number,
 ): string {
   return Array.from({length: SEGMENT_COUNT + 1}, (_, index) => {
     const phase = index / SEGMENT_COUNT;
     const attenuation =
       intensity * (1 - getEnvelopeLevel(phase, riseFall, curve));
-    const y = VERTICAL_INSET + attenuation * (HEIGHT - 2 * VERTICAL_INSET);
+    const y = VERTICAL_INSET + attenuation * (height - 2 * VERTICAL_INSET);
     return `${(phase * width).toFixed(1)},${y.toFixed(1)}`;
   }).join(' ');
 }
@@ -34,8 +37,9 @@ export function EnvelopeGraph({
 }): React.JSX.Element {
   const {colors, isDark} = useTheme();
   const [width, setWidth] = useState(0);
-  const points = buildGainPoints(effect, width);
-  const gridLines = GRID_PHASES.map(phase => `M${phase * width},0 V${HEIGHT}`);
+  const height = useIsShortWindow() ? SHORT_WINDOW_HEIGHT : HEIGHT;
+  const points = buildGainPoints(effect, width, height);
+  const gridLines = GRID_PHASES.map(phase => `M${phase * width},0 V${height}`);
   const accent = accents[effect.fxMode];
   const backgroundColor = isDark ? colors.page : darkSurface.background;
   return (
@@ -45,9 +49,9 @@ export function EnvelopeGraph({
       aria-label="Volume over one cycle"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.graph, {backgroundColor}]}>
-      <Svg width="100%" height={HEIGHT}>
+      <Svg width="100%" height={height}>
         <Path d={gridLines.join(' ')} stroke={darkSurface.line} />
-        <Path d={`M${points} V${HEIGHT} H0 Z`} fill={accent} opacity={0.28} />
+        <Path d={`M${points} V${height} H0 Z`} fill={accent} opacity={0.28} />
         <Path
           testID="envelope-curve"
           d={`M${points}`}

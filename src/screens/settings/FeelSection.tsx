@@ -62,7 +62,7 @@ export function FeelSection(): React.JSX.Element {
       footnote={feel.quantize ? undefined : QUANTIZE_FOOTNOTE}>
       <SwitchRow
         label="Catch late touches"
-        description="A touch just after the beat counts as on it."
+        description="A slightly late touch still lands in time."
         isOn={feel.catchLate}
         onChange={catchLate => updateEffect({catchLate})}
       />

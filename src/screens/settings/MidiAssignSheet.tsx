@@ -13,9 +13,12 @@ import {ErrorText} from '../../ui/ErrorText';
 import {NoticeCard} from '../../ui/NoticeCard';
 import {NumberField, NumberFieldGroup} from '../../ui/NumberField';
 import type {OverlayControl} from '../../ui/Overlay';
+import {useRootSize} from '../../ui/RootSize';
 import {ScrollIntoView} from '../../ui/ScrollIntoView';
 import {CHANNEL_FORMAT, NOTE_FORMAT} from './midiFormats';
 import {suggestAssignment} from './suggestAssignment';
+
+const HEIGHT_WITH_WARNING = 300;
 
 interface MidiAssignSheetProps extends OverlayControl {
   recording: ListedRecording;
@@ -29,6 +32,7 @@ export function MidiAssignSheet({
   const recordings = useRecordings(state => state.recordings);
   const assignMidi = useRecordings(state => state.assignMidi);
   const {errorMessage, submitOperation} = useSubmission(control.onClose);
+  const canSheetGrow = useRootSize().height >= HEIGHT_WITH_WARNING;
   const [suggestion] = useState(() => suggestAssignment(recording, recordings));
   const [noteText, setNoteText] = useState(String(suggestion.note));
   const [channelText, setChannelText] = useState(String(suggestion.channel));
@@ -50,6 +54,17 @@ export function MidiAssignSheet({
     submitOperation(() => assignMidi(recording.id, value));
   }
 
+  // The steppers must not move when the warning appears. It goes above them
+  // where the sheet grows upwards, and below them where the sheet scrolls.
+  const warning = otherHolder && (
+    <ScrollIntoView>
+      <NoticeCard
+        title={`Already used by “${otherHolder.name}”`}
+        message={`Reassign moves note ${note}, channel ${channel} to this recording.`}
+      />
+    </ScrollIntoView>
+  );
+
   return (
     <BottomSheet
       {...control}
@@ -68,6 +83,7 @@ export function MidiAssignSheet({
           onPress: () => saveAssignment(assignment),
         },
       ]}>
+      {canSheetGrow && warning}
       <NumberFieldGroup>
         <NumberField
           label="Note"
@@ -92,14 +108,7 @@ export function MidiAssignSheet({
           style={styles.learnButton}
         />
       </NumberFieldGroup>
-      {otherHolder && (
-        <ScrollIntoView>
-          <NoticeCard
-            title={`Already used by “${otherHolder.name}”`}
-            message={`Reassign moves note ${note}, channel ${channel} to this recording.`}
-          />
-        </ScrollIntoView>
-      )}
+      {!canSheetGrow && warning}
       {errorMessage !== null && <ErrorText message={errorMessage} />}
     </BottomSheet>
   );

@@ -1,17 +1,11 @@
-import React, {
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import React, {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {space} from '../../design/tokens';
 import {useRecordings} from '../../hooks/useStores';
 import type {ListedRecording} from '../../stores/recordingList';
+import {CardSegment} from '../../ui/CardSegment';
 import {ScrollViewport} from '../../ui/ScrollIntoView';
-import {useIsKeyboardVisible} from '../../ui/useIsKeyboardVisible';
 import {LibraryStatus} from './LibraryStatus';
 import {RecordingRow} from './RecordingRow';
 import type {RowPanel} from './RecordingRow';
@@ -40,12 +34,10 @@ export function RecordingList({
   openOverlay,
   children,
 }: RecordingListProps): React.JSX.Element {
-  const isKeyboardVisible = useIsKeyboardVisible();
   const recordings = useRecordings(state => state.recordings);
   const [panel, setPanel] = useState<RowPanel | null>(null);
   const listRef = useRef<FlatList<ListedRecording>>(null);
   const sectionsHeight = useRef(0);
-  const sections = React.Children.toArray(children);
 
   const scrollToOffset = useCallback(
     (offset: number) => listRef.current?.scrollToOffset({offset}),
@@ -56,17 +48,6 @@ export function RecordingList({
     scrollToRecordings: () => scrollToOffset(sectionsHeight.current),
   }));
 
-  const renamingIndex =
-    panel?.kind === 'rename'
-      ? recordings.findIndex(({id}) => id === panel.recordingId)
-      : -1;
-
-  useEffect(() => {
-    if (isKeyboardVisible && renamingIndex >= 0) {
-      listRef.current?.scrollToIndex({index: renamingIndex});
-    }
-  }, [isKeyboardVisible, renamingIndex]);
-
   return (
     <ScrollViewport scrollToOffset={scrollToOffset} style={styles.list}>
       {onScroll => (
@@ -76,31 +57,31 @@ export function RecordingList({
           testID="recording-list"
           data={recordings}
           renderItem={({item, index}) => (
-            <RecordingRow
-              recording={item}
+            <CardSegment
+              testID="recording-row"
               isFirst={index === 0}
-              isLast={index === recordings.length - 1}
-              panelKind={panel?.recordingId === item.id ? panel.kind : null}
-              setPanel={setPanel}
-              openOverlay={openOverlay}
-            />
+              isLast={index === recordings.length - 1}>
+              <RecordingRow
+                recording={item}
+                panelKind={panel?.recordingId === item.id ? panel.kind : null}
+                setPanel={setPanel}
+                openOverlay={openOverlay}
+              />
+            </CardSegment>
           )}
           ListHeaderComponent={
             <>
-              {sections.length > 0 && (
+              {children && (
                 <View
                   style={styles.sections}
                   onLayout={event => {
                     sectionsHeight.current = event.nativeEvent.layout.height;
                   }}>
-                  {sections}
+                  {children}
                 </View>
               )}
               <LibraryStatus isEmpty={recordings.length === 0} />
             </>
-          }
-          onScrollToIndexFailed={({index, averageItemLength}) =>
-            scrollToOffset(sectionsHeight.current + index * averageItemLength)
           }
           initialNumToRender={INITIAL_ROW_COUNT}
           windowSize={RENDER_WINDOW_SIZE}

@@ -13,12 +13,17 @@ import {Touchable} from '../../ui/Touchable';
 import {formatAssignment, formatLengthAndDate} from './formatters';
 import {useErrorToast} from './useErrorToast';
 
+interface RecordingOptionProps {
+  recording: ListedRecording;
+  /** Content below the details. */
+  children?: React.ReactNode;
+}
+
 /** A recording's thumbnail and details. Pressing it selects the recording for Play. */
 export function RecordingOption({
   recording,
-}: {
-  recording: ListedRecording;
-}): React.JSX.Element {
+  children,
+}: RecordingOptionProps): React.JSX.Element {
   const {id, name} = recording;
   const {colors} = useTheme();
   const accentColor = useAccentColor();
@@ -63,6 +68,7 @@ export function RecordingOption({
             {detail}
           </AppText>
         ))}
+        {children && <View style={styles.footer}>{children}</View>}
       </View>
     </Touchable>
   );
@@ -79,6 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: {flex: 1},
+  footer: {alignItems: 'flex-start', marginTop: space.xs},
   marker: {
     position: 'absolute',
     right: -7,

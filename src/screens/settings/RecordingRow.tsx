@@ -1,21 +1,28 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import React, {memo} from 'react';
+import React, {memo, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../design/tokens';
 import {useRecordings} from '../../hooks/useStores';
 import type {ListedRecording} from '../../stores/recordingList';
+import {Badge} from '../../ui/Badge';
 import type {ButtonProps} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
-import {CardSegment} from '../../ui/CardSegment';
 import {IconButton} from '../../ui/IconButton';
 import {NoticeCard} from '../../ui/NoticeCard';
+import {useRootSize} from '../../ui/RootSize';
 import {ScrollIntoView} from '../../ui/ScrollIntoView';
 import {RecordingOption} from './RecordingOption';
 import {RenameForm} from './RenameForm';
-import {getBadgeExplanation, SyncBadge} from './SyncBadge';
+import {SyncBadge} from './SyncBadge';
 import {useErrorToast} from './useErrorToast';
 import type {OpenOverlay} from './useSettingsOverlay';
+
+/** Below this width the badge moves above the actions button, to leave room for the name. */
+const NARROW_WINDOW_WIDTH = 360;
+
+const CONFLICT_EXPLANATION =
+  'Two devices changed the same recording, and this is the older version. Select or rename it to keep it, or delete it.';
 
 /** The extra content that one row of the list shows. */
 export interface RowPanel {
@@ -25,31 +32,30 @@ export interface RowPanel {
 
 interface RecordingRowProps {
   recording: ListedRecording;
-  isFirst: boolean;
-  isLast: boolean;
   panelKind: RowPanel['kind'] | null;
-  setPanel: (panel: RowPanel | null) => void;
+  setPanel: React.Dispatch<React.SetStateAction<RowPanel | null>>;
   openOverlay: OpenOverlay;
 }
 
-function RowContent({
+function UnmemoizedRecordingRow({
   recording,
   panelKind,
   setPanel,
   openOverlay,
-}: Omit<RecordingRowProps, 'isFirst' | 'isLast'>): React.JSX.Element {
+}: RecordingRowProps): React.JSX.Element {
+  const {id, name, syncState, syncError} = recording;
   const addToLibrary = useRecordings(state => state.addToLibrary);
   const showError = useErrorToast();
-  const isProjectCopy = recording.syncState === 'project';
-  const isConflict = recording.syncState === 'conflict';
-  const explanation = getBadgeExplanation(recording);
+  const isNarrow = useRootSize().width < NARROW_WINDOW_WIDTH;
+
+  // A row that is virtualised away closes its panel; remounting it would scroll the list.
+  useEffect(
+    () => () => setPanel(panel => (panel?.recordingId === id ? null : panel)),
+    [id, setPanel],
+  );
 
   function togglePanel(kind: RowPanel['kind']): void {
-    setPanel(kind === panelKind ? null : {recordingId: recording.id, kind});
-  }
-
-  if (panelKind === 'rename') {
-    return <RenameForm recording={recording} onClose={() => setPanel(null)} />;
+    setPanel(kind === panelKind ? null : {recordingId: id, kind});
   }
 
   const deleteAction: ButtonProps = {
@@ -57,7 +63,31 @@ function RowContent({
     variant: 'danger',
     onPress: () => openOverlay({kind: 'delete', recording}),
   };
-  const libraryActions = [
+
+  if (syncState === 'project') {
+    const addAction = {
+      label: 'Add to library',
+      onPress: () => addToLibrary(id).catch(showError),
+    };
+    return (
+      <>
+        <View style={styles.summary}>
+          <RecordingOption recording={recording}>
+            <Badge text="In this project" tone="info" />
+          </RecordingOption>
+        </View>
+        <ButtonRow buttons={[addAction, deleteAction]} />
+      </>
+    );
+  }
+
+  if (panelKind === 'rename') {
+    return <RenameForm recording={recording} onClose={() => setPanel(null)} />;
+  }
+
+  const isConflict = syncState === 'conflict';
+  const explanation = isConflict ? CONFLICT_EXPLANATION : syncError;
+  const actions = [
     {label: 'Rename', onPress: () => togglePanel('rename')},
     {
       label: 'Assign MIDI',
@@ -65,37 +95,31 @@ function RowContent({
     },
     deleteAction,
   ];
-  const projectActions = [
-    {
-      label: 'Add to library',
-      onPress: () => addToLibrary(recording.id).catch(showError),
-    },
-    deleteAction,
-  ];
 
   return (
     <>
-      <View style={[styles.summary, isProjectCopy && styles.projectSummary]}>
+      <View style={styles.summary}>
         <RecordingOption recording={recording} />
-        <SyncBadge
-          recording={recording}
-          isExplained={panelKind === 'explanation'}
-          onToggleExplanation={() => togglePanel('explanation')}
-        />
-        {!isProjectCopy && (
+        <View style={isNarrow ? styles.stackedControls : styles.summary}>
+          <SyncBadge
+            syncState={syncState}
+            isExplained={panelKind === 'explanation'}
+            onToggleExplanation={
+              explanation === null ? null : () => togglePanel('explanation')
+            }
+          />
           <IconButton
-            label={`Actions for ${recording.name}`}
+            label={`Actions for ${name}`}
             icon={panelKind === 'actions' ? ChevronUp : Ellipsis}
             variant="plain"
             isExpanded={panelKind === 'actions'}
             onPress={() => togglePanel('actions')}
           />
-        )}
+        </View>
       </View>
-      {isProjectCopy && <ButtonRow buttons={projectActions} />}
-      {!isProjectCopy && panelKind === 'actions' && (
+      {panelKind === 'actions' && (
         <ScrollIntoView>
-          <ButtonRow buttons={libraryActions} />
+          <ButtonRow buttons={actions} />
         </ScrollIntoView>
       )}
       {panelKind === 'explanation' && explanation !== null && (
@@ -112,23 +136,16 @@ function RowContent({
   );
 }
 
-function UnmemoizedRecordingRow({
-  isFirst,
-  isLast,
-  ...contentProps
-}: RecordingRowProps): React.JSX.Element {
-  return (
-    <CardSegment testID="recording-row" isFirst={isFirst} isLast={isLast}>
-      <RowContent {...contentProps} />
-    </CardSegment>
-  );
-}
-
 /** One recording in the list, with its badge and its actions. */
 export const RecordingRow = memo(UnmemoizedRecordingRow);
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center'},
-  projectSummary: {paddingRight: space.lg},
+  stackedControls: {
+    alignItems: 'center',
+    minWidth: 76,
+    paddingTop: space.md,
+    paddingRight: space.sm,
+  },
   explanation: {marginHorizontal: space.sm, marginBottom: space.sm},
 });

@@ -1,58 +1,47 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import type {Tone} from '../../design/tokens';
-import type {ListedRecording} from '../../stores/recordingList';
+import type {SyncState} from '../../types/recording';
 import {Badge} from '../../ui/Badge';
 import {Touchable} from '../../ui/Touchable';
 
-const BADGES: Record<ListedRecording['syncState'], {text: string; tone: Tone}> =
-  {
-    local: {text: 'local', tone: 'neutral'},
-    syncing: {text: 'syncing', tone: 'info'},
-    synced: {text: 'synced', tone: 'success'},
-    conflict: {text: 'conflict', tone: 'warning'},
-    error: {text: 'error', tone: 'danger'},
-    project: {text: 'In this project', tone: 'info'},
-  };
-
-/** Returns the explanation of a badge that needs attention, or null for the others. */
-export function getBadgeExplanation({
-  syncState,
-  syncError,
-}: ListedRecording): string | null {
-  return syncState === 'conflict'
-    ? 'Two devices changed the same recording, and this is the older version. Select or rename it to keep it, or delete it.'
-    : syncError;
-}
+const TONES: Record<SyncState, Tone> = {
+  local: 'neutral',
+  syncing: 'info',
+  synced: 'success',
+  conflict: 'warning',
+  error: 'danger',
+};
 
 interface SyncBadgeProps {
-  recording: ListedRecording;
+  syncState: SyncState;
   isExplained: boolean;
-  onToggleExplanation: () => void;
+  /** Null if there is nothing to explain. */
+  onToggleExplanation: (() => void) | null;
 }
 
 /** A recording's sync state. It is a button while there is something to explain. */
 export function SyncBadge({
-  recording,
+  syncState,
   isExplained,
   onToggleExplanation,
 }: SyncBadgeProps): React.JSX.Element {
-  const badge = BADGES[recording.syncState];
-  if (getBadgeExplanation(recording) === null) {
-    return <Badge {...badge} />;
+  const badge = <Badge text={syncState} tone={TONES[syncState]} />;
+  if (onToggleExplanation === null) {
+    return badge;
   }
   return (
     <Touchable
-      label={`Sync ${badge.text}`}
+      label={`Sync ${syncState}`}
       hint="Shows the reason."
       isExpanded={isExplained}
       onPress={onToggleExplanation}
       style={styles.button}>
-      <Badge {...badge} />
+      {badge}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {alignItems: 'flex-end', justifyContent: 'center'},
+  button: {alignItems: 'center', justifyContent: 'center'},
 });

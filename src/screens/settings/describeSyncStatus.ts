@@ -1,9 +1,10 @@
 import {formatRelative} from 'date-fns/formatRelative';
+import {isDisconnected} from '../../services/sync/syncFailure';
 import type {SyncStatus} from '../../services/sync/syncService';
 
 export interface SyncDescription {
   kind: 'active' | 'unavailable' | 'failed';
-  /** Where recordings go. */
+  /** Where recordings go, or that they cannot go there. */
   title: string;
   /** What is wrong, if anything, and when the last sync was. */
   detail: string;
@@ -25,8 +26,9 @@ export function describeSyncStatus(
       detail: isSyncing ? 'Syncing now…' : lastSync,
     };
   }
-  const detail = `${failure.message} ${lastSync}`;
-  return failure.code === 'offline' || failure.code === 'signedOut'
-    ? {kind: 'unavailable', title: 'Recordings stay on this device', detail}
+  const detail =
+    lastSyncedAt === null ? failure.message : `${failure.message} ${lastSync}`;
+  return isDisconnected(failure)
+    ? {kind: 'unavailable', title: 'Sync is paused', detail}
     : {kind: 'failed', title: `Can’t sync with ${providerName}`, detail};
 }
