@@ -10,10 +10,13 @@ const SHELL_OPTIONS = [
   {label: 'Plugin', value: true},
 ];
 
-const FRAME_OPTIONS = Object.values(FRAME_SIZES).map(size => ({
-  label: `${size.width} × ${size.height}`,
-  value: size,
-}));
+const FRAME_OPTIONS = [
+  {label: 'Automatic', value: null},
+  ...Object.values(FRAME_SIZES).map(size => ({
+    label: `${size.width} × ${size.height}`,
+    value: size,
+  })),
+];
 
 function AudioFileRow({environment}: {environment: Environment}): ReactNode {
   const [fileName, setFileName] = useState<string | null>(null);
@@ -60,8 +63,9 @@ function AudioFileRow({environment}: {environment: Environment}): ReactNode {
 interface AppPanelProps {
   environment: Environment;
   isPlugin: boolean;
-  frameSize: Size;
-  onFrameSizeChange: (size: Size) => void;
+  /** Null fits the frame to the browser window. */
+  frameSize: Size | null;
+  onFrameSizeChange: (size: Size | null) => void;
 }
 
 /** How the app runs, its frame, and the audio that it processes. */

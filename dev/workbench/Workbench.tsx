@@ -5,14 +5,30 @@ import type {Environment, RunningDevice} from '../environment';
 import type {LaunchOptions} from '../launchOptions';
 import {AppPanel} from './AppPanel';
 import {CloudPanel} from './CloudPanel';
-import {FRAME_SIZES, isTabletSize} from './frameSizes';
+import {FRAME_SIZES, isTabletSize, type Size} from './frameSizes';
 import {HostPanel} from './HostPanel';
 import {MidiPanel} from './MidiPanel';
 import {ShellWindows} from './ShellWindows';
 
+/** The room that the sidebar, the stage's padding and a window's title take in layout.css. */
+const RESERVED_SIZE = {width: 388, height: 48};
+
 interface WorkbenchProps {
   environment: Environment;
   options: LaunchOptions;
+}
+
+/** Returns a phone's size, reduced where the stage is smaller. */
+function getAutomaticSize(browserSize: Size, isPlugin: boolean): Size {
+  const size = isPlugin ? FRAME_SIZES.phoneLandscape : FRAME_SIZES.phone;
+  const stageWidth = Math.max(
+    FRAME_SIZES.smallPhone.width,
+    browserSize.width - RESERVED_SIZE.width,
+  );
+  return {
+    width: Math.min(size.width, stageWidth),
+    height: Math.min(size.height, browserSize.height - RESERVED_SIZE.height),
+  };
 }
 
 /** Returns the app's colour tokens as CSS custom properties. */
@@ -30,9 +46,9 @@ export function Workbench({environment, options}: WorkbenchProps): ReactNode {
   const browserSize = useWindowDimensions();
   const colorVariables = useColorVariables();
   const [secondDevice, setSecondDevice] = useState<RunningDevice | null>(null);
-  const [frameSize, setFrameSize] = useState(
-    options.isPlugin ? FRAME_SIZES.phoneLandscape : FRAME_SIZES.phone,
-  );
+  const [chosenSize, setChosenSize] = useState<Size | null>(null);
+  const frameSize =
+    chosenSize ?? getAutomaticSize(browserSize, options.isPlugin);
   const isFilling = options.isFilling || !isTabletSize(browserSize);
 
   return (
@@ -52,8 +68,8 @@ export function Workbench({environment, options}: WorkbenchProps): ReactNode {
           <AppPanel
             environment={environment}
             isPlugin={options.isPlugin}
-            frameSize={frameSize}
-            onFrameSizeChange={setFrameSize}
+            frameSize={chosenSize}
+            onFrameSizeChange={setChosenSize}
           />
           {'updateTransport' in shell && <HostPanel host={shell} />}
           <CloudPanel
