@@ -12,7 +12,10 @@ import {findDevelopmentSources} from '../../dev/checks/bundleCheck';
 import {runCodegen} from '../../dev/checks/codegen';
 import {readSourceFiles} from '../../dev/checks/projectFiles';
 import {checkSpecImplementations} from '../../dev/checks/specCheck';
-import {checkSwiftAndKotlinSyntax} from '../../dev/checks/syntaxCheck';
+import {
+  checkShellBrackets,
+  checkSwiftAndKotlinSyntax,
+} from '../../dev/checks/syntaxCheck';
 import {checkTargetMembership} from '../../dev/checks/targetCheck';
 import {PROJECT_DIRECTORY} from '../../dev/engine/paths';
 
@@ -113,6 +116,16 @@ describe('syntax', () => {
     expect(checkSwiftAndKotlinSyntax(projectCopy)).toContainEqual(
       expect.stringContaining(filePath),
     );
+  });
+});
+
+describe('brackets', () => {
+  test('reports a mismatch in code, but not in a comment or a string', () => {
+    writeProjectFile('ios/Valid.mm', '// 1)\nvoid run() { log(@"[//"); }\n');
+    writeProjectFile('ios/Invalid.mm', 'void run() { [self log:(1]); }\n');
+    expect(checkShellBrackets(projectCopy)).toEqual([
+      'ios/Invalid.mm: mismatched brackets',
+    ]);
   });
 });
 

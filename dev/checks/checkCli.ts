@@ -8,7 +8,11 @@ import {checkReleaseBundle} from './bundleCheck';
 import {runCodegen} from './codegen';
 import {checkJsiBinding} from './jsiCheck';
 import {checkSpecImplementations} from './specCheck';
-import {checkShellFormatting, checkSwiftAndKotlinSyntax} from './syntaxCheck';
+import {
+  checkShellBrackets,
+  checkShellFormatting,
+  checkSwiftAndKotlinSyntax,
+} from './syntaxCheck';
 import {checkTargetMembership} from './targetCheck';
 import {checkWorklets} from './workletCheck';
 
@@ -26,6 +30,7 @@ const CHECKS: Record<string, Check> = {
   'Xcode project and target membership': () =>
     checkTargetMembership(PROJECT_DIRECTORY),
   'Swift and Kotlin syntax': () => checkSwiftAndKotlinSyntax(PROJECT_DIRECTORY),
+  'Objective-C++ and JNI brackets': () => checkShellBrackets(PROJECT_DIRECTORY),
   'Objective-C++ and JNI formatting': () =>
     checkShellFormatting(PROJECT_DIRECTORY),
   Worklets: () => checkWorklets(),

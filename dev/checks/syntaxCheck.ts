@@ -35,15 +35,42 @@ export function checkSwiftAndKotlinSyntax(projectDirectory: string): string[] {
   ].flatMap(findSyntaxErrors);
 }
 
-/** Rejects if clang-format cannot parse a shell's source, or would change it. */
+function hasBalancedBrackets({text}: SourceFile): boolean {
+  const commentOrLiteralPattern =
+    /\/\/[^\n]*|\/\*.*?\*\/|"(?:\\.|[^"\\\n])*"|(?<!\w)'(?:\\.|[^'\\\n])*'/gs;
+  const brackets =
+    text.replace(commentOrLiteralPattern, '').match(/[()[\]{}]/g) ?? [];
+  const unmatchedBrackets: string[] = [];
+  for (const bracket of brackets) {
+    if (['()', '[]', '{}'].includes(unmatchedBrackets.at(-1) + bracket)) {
+      unmatchedBrackets.pop();
+    } else {
+      unmatchedBrackets.push(bracket);
+    }
+  }
+  return unmatchedBrackets.length === 0;
+}
+
+function readShellSources(projectDirectory: string): SourceFile[] {
+  return ['ios', 'android'].flatMap(directory =>
+    readSourceFiles(projectDirectory, directory, /\.(h|mm?|cpp)$/),
+  );
+}
+
+/** clang-format accepts mismatched brackets, so they are checked separately. */
+export function checkShellBrackets(projectDirectory: string): string[] {
+  return readShellSources(projectDirectory)
+    .filter(file => !hasBalancedBrackets(file))
+    .map(({filePath}) => `${filePath}: mismatched brackets`);
+}
+
+/** Rejects if clang-format cannot format a shell's source, or would change it. */
 export async function checkShellFormatting(
   projectDirectory: string,
 ): Promise<string[]> {
-  const filePaths = ['ios', 'android']
-    .flatMap(directory =>
-      readSourceFiles(projectDirectory, directory, /\.(h|mm?|cpp)$/),
-    )
-    .map(({filePath}) => filePath);
+  const filePaths = readShellSources(projectDirectory).map(
+    ({filePath}) => filePath,
+  );
   await runCommand(
     'clang-format-22',
     ['--dry-run', '--Werror', '--fail-on-incomplete-format', ...filePaths],
