@@ -23,11 +23,8 @@ class InterleavedRenderer {
     return engine_.prepare(sampleRate, kChannelCount);
   }
 
-  // Muting discards all input from the next `render`, with no fade; unmuting fades in. Lock-free.
-  void setInputMuted(bool isMuted) {
-    isInputMuted_ = isMuted;
-    engine_.setInputMuted(isMuted);
-  }
+  // Applies from the next `render`. Unlike Engine::setInputMuted, it does not fade. Lock-free.
+  void setInputMuted(bool isMuted) { isInputMuted_ = isMuted; }
 
   // Audio thread. Fills `output`; frames that `input` lacks are silence. `timeSeconds` is the
   // present time on the clock of MIDI timestamps.

@@ -60,16 +60,17 @@ TEST_CASE_FIXTURE(RendererFixture, "muting the interleaved input silences its ne
   CHECK(renderFrames(input) == Samples(input.size()));
 }
 
-TEST_CASE_FIXTURE(RendererFixture, "unmuting the interleaved input fades it in") {
-  const Samples input(kFrameCount * kChannelCount, 0.5f);
+TEST_CASE_FIXTURE(RendererFixture, "muting one renderer does not mute the next on its engine") {
+  const Samples input = createRamp(kFrameCount);
   renderer.setInputMuted(true);
   renderFrames(input);
+  InterleavedRenderer nextRenderer(engine);
+  REQUIRE(nextRenderer.prepare(48000));
 
-  renderer.setInputMuted(false);
-  const Samples output = renderFrames(input);
+  Samples output(input.size());
+  nextRenderer.render(input, output, 0.0);
 
-  CHECK(output.front() < 0.01f);
-  CHECK(output.back() == 0.5f);
+  CHECK(output == input);
 }
 
 }  // namespace
