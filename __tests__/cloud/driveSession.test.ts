@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+
 import {DriveAccount} from './support/driveAccount';
 import {
   connectDevice,
@@ -92,6 +94,21 @@ describe('tokens', () => {
 
     expect(server.countRequests('files.create')).toBe(2);
     expect(server.account.getContents()).toEqual(['content']);
+  });
+
+  test('a request made while a rejected token is being cleared does not restore it', async () => {
+    await store.read('a.json');
+    server.expireTokens();
+    const clearToken = authorization.clearAccessToken.getMockImplementation();
+    let concurrentRead;
+    authorization.clearAccessToken.mockImplementationOnce(async token => {
+      concurrentRead = store.read('b.json');
+      await setImmediate();
+      await clearToken(token);
+    });
+
+    await expect(store.read('a.json')).resolves.toBeNull();
+    await expect(concurrentRead).resolves.toBeNull();
   });
 
   test('a rejected replacement token is not replaced again', async () => {

@@ -58,10 +58,14 @@ export function createDriveSession(
   }
 
   async function invalidateToken(token: string): Promise<void> {
-    if (tokenCache.token === token) {
-      tokenCache = {};
+    try {
+      await authorization.clearAccessToken(token);
+    } finally {
+      // Not earlier: until then, a concurrent `getToken` would cache `token` again.
+      if (tokenCache.token === token) {
+        tokenCache = {};
+      }
     }
-    await authorization.clearAccessToken(token);
   }
 
   async function saveConnectionState(isConnected: boolean): Promise<void> {
