@@ -9,7 +9,11 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
 
-    <!-- react-native-fs declares this, but recordings are in the app's private directory. -->
+    <!-- Recordings are in the app's private directory. react-native-fs declares the write
+         permission, from which the manifest merger infers the read permission. -->
+    <uses-permission
+        android:name="android.permission.READ_EXTERNAL_STORAGE"
+        tools:node="remove" />
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         tools:node="remove" />
