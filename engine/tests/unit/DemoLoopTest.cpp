@@ -26,8 +26,8 @@ TEST_CASE("the demo loop peaks between 0.4 and 0.9 at every rate and tempo") {
     for (const double bpm : {40, 120, 999}) {
       DemoLoop loop;
       loop.prepare(sampleRate);
-      const double peak =
-          measurePeak(renderMono(loop, static_cast<int>(sampleRate), -2, bpm / 60 / sampleRate));
+      const auto frameCount = static_cast<int>(sampleRate);
+      const double peak = measurePeak(renderMono(loop, frameCount, -2.0, bpm / 60 / sampleRate));
       CHECK(peak > 0.4);
       CHECK(peak < 0.9);
     }
