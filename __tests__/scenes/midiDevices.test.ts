@@ -143,3 +143,18 @@ test('a note-off is not lost in a flood that no block drains', () => {
 
   expect(advanceEngine(engine).isEngaged).toBe(false);
 });
+
+test.each([
+  ['ten minutes before audio resumes is ignored', 1, false],
+  ['just before audio resumes is played', 600.9, true],
+])('a note received %s', (_, noteSeconds, isEngaged) => {
+  const {engine, port} = connectDevice();
+  engine.setBlockTime(0);
+  advanceEngine(engine);
+
+  engine.receiveMidiBytes(port, NOTE_ON, noteSeconds);
+  engine.setBlockTime(601);
+  advanceEngine(engine);
+
+  expect(engine.readStatus().isEngaged).toBe(isEngaged);
+});

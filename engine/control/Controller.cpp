@@ -132,6 +132,7 @@ void Controller::handleTouch(const Touch& touch) {
 }
 
 void Controller::handleMidiEvent(const MidiEvent& event) {
+  if (event.message.isNoteOn() && transport_.isEventStale(event)) return;
   if (event.message.isClockMessage() && !hasHost_) {
     handleClockChange(transport_.handleClockMessage(event));
   }

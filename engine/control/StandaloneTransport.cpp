@@ -7,11 +7,18 @@ namespace {
 constexpr double kMidiClockJumpSeconds = 0.03;
 // Another port's clock is ignored until the followed port has been silent for this long.
 constexpr double kClockPortTimeoutSeconds = 0.5;
+constexpr double kStaleEventSeconds = 1;
 
 }  // namespace
 
 void StandaloneTransport::setEventTime(double timeSeconds) {
-  if (std::isfinite(timeSeconds)) eventTimeOffset_ = timeSeconds - clock_.getSeconds();
+  if (!std::isfinite(timeSeconds)) return;
+  hasJustResumed_ = !eventTimeOffset_ || timeSeconds - getEventTime() > kStaleEventSeconds;
+  eventTimeOffset_ = timeSeconds - clock_.getSeconds();
+}
+
+bool StandaloneTransport::isEventStale(const MidiEvent& event) const {
+  return hasJustResumed_ && getEventTime() - event.timeSeconds > kStaleEventSeconds;
 }
 
 ClockChange StandaloneTransport::followSettings() {

@@ -16,6 +16,8 @@ class StandaloneTransport {
   // Relates the current frame to the time stamps of MIDI events.
   void setEventTime(double timeSeconds);
   double getEventTime() const { return clock_.getSeconds() + eventTimeOffset_.value_or(0); }
+  // Tells whether `event` was queued long ago, during a pause in the audio that has just ended.
+  bool isEventStale(const MidiEvent& event) const;
 
   ClockChange followSettings();
   ClockChange handleClockMessage(const MidiEvent& event);
@@ -37,6 +39,7 @@ class StandaloneTransport {
   // The user's downbeat and nudges, relative to the MIDI clock's position.
   double offsetBeats_ = 0;
   std::optional<double> eventTimeOffset_;
+  bool hasJustResumed_ = false;
 };
 
 }  // namespace gatefold
