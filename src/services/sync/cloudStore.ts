@@ -34,7 +34,7 @@ export interface CloudEntry {
 }
 
 export interface CloudListing {
-  /** Opaque. Differs between accounts; revisions are comparable only within one. */
+  /** Opaque. Revisions are comparable only under one key. */
   accountKey: string;
   /** May be incomplete: absence never proves that a file does not exist. */
   entries: CloudEntry[];
