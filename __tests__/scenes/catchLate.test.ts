@@ -79,8 +79,9 @@ test('the option has no effect with Quantize off', () => {
 test.each([false, true])(
   'a late press while engaged sounds as if on its line, with Retrigger %p',
   retrigger => {
-    expectLimitForAllSeeds(40, 0.00001, seed => {
+    expectLimitForAllSeeds(60, 0.00001, seed => {
       const random = new SeededRandom(seed);
+      const [first] = random.drawItem(DIVISIONS.slice(2));
       const [from] = random.drawItem(DIVISIONS.slice(2));
       const [to] = random.drawItem(DIVISIONS.slice(2));
       const cycleFrames = Math.round(getCycleSeconds(to, 120) * SAMPLE_RATE);
@@ -88,9 +89,16 @@ test.each([false, true])(
       const lateFrame =
         lineFrame +
         random.drawInteger(1, Math.min(60 * MILLISECOND, cycleFrames / 2 - 1));
-      const engage = pressNote(T - random.drawInteger(1, 2 * BEAT), from);
+      const drawVelocity = () => ({velocity: random.drawItem([60, 120])});
+      const earlierPresses = [
+        pressNote(T - 2 * BEAT - random.drawInteger(1, BEAT), first),
+        pressNote(T - random.drawInteger(1, 2 * BEAT), from, drawVelocity()),
+      ];
+      const velocity = drawVelocity();
       const renderPress = frame =>
-        traceLate([engage, pressNote(frame, to)], {retrigger}).output;
+        traceLate([...earlierPresses, pressNote(frame, to, velocity)], {
+          retrigger,
+        }).output;
 
       return getPeakDifference(
         renderPress(lineFrame),

@@ -26,32 +26,45 @@ void Cycle::beginCycle() {
 }
 
 void Cycle::setRateFromLine(CycleRate rate, const GridSpan& span) {
-  const double beat = clock_.getBeat();
-  const double framesSinceLine = (beat - span.startBeat) * clock_.getFramesPerBeat();
-  double linePhase = std::max(0.0, phase_ - framesSinceLine * phaseIncrement_);
-  if (isQuantized() && lastWrapFrame_ > clock_.findFrame(span.startBeat)) {
-    const double halfFrameBeats = 0.5 / clock_.getFramesPerBeat();
-    const GridSpan previousSpan =
-        clock_.getGrid().findSpan(span.startBeat + halfFrameBeats, rate_.getBeats());
-    linePhase = previousSpan.getPhase(span.startBeat);
-    lastWrapFrame_ = clock_.findFrame(previousSpan.startBeat);
+  const Frame lineFrame = clock_.findFrame(span.startBeat);
+  PhaseRamp ramp = getPhaseRamp();
+  if (lineFrame < frame_) {
+    const CycleRecord& record = recentCycles_.findValue(lineFrame);
+    ramp = record.ramp;
+    lastWrapFrame_ = record.wrapFrame;
+    ++phaseStepCount_;
   }
+  const double beat = clock_.getBeat();
+  const double framesFromAnchorToLine = static_cast<double>(frame_ - ramp.anchorFrame) -
+                                        (beat - span.startBeat) * clock_.getFramesPerBeat();
+  const double linePhase =
+      std::max(0.0, ramp.anchorPhase + framesFromAnchorToLine * ramp.increment);
   rate_ = rate;
   phase_ = linePhase + (1 - linePhase) * span.getPhase(beat);
-  if (clock_.findFrame(span.startBeat) < frame_) ++phaseStepCount_;
 }
 
 void Cycle::scheduleWrap() {
   // Rounding can leave the phase at 1 on the frame before a wrap; the increment must stay positive.
   constexpr double kMaxPhase = 1 - 1e-11;
   phase_ = std::min(phase_, kMaxPhase);
-  if (!isQuantized()) {
+  if (isQuantized()) {
+    scheduleWrapOnLine();
+  } else {
     const double lengthFrames = getLengthFrames();
     const double remainingFrames = std::ceil((1 - phase_) * lengthFrames - kFrameTolerance);
     phaseIncrement_ = 1 / lengthFrames;
     nextWrapFrame_ = frame_ + std::max<Frame>(1, static_cast<Frame>(remainingFrames));
-    return;
   }
+  const CycleRecord record{rate_, lastWrapFrame_, getPhaseRamp()};
+  CycleRecord& latest = recentCycles_.getLatestValue();
+  if (latest.rate == rate_ && latest.wrapFrame == lastWrapFrame_) {
+    latest = record;
+  } else {
+    recentCycles_.addValue(frame_, record);
+  }
+}
+
+void Cycle::scheduleWrapOnLine() {
   const double endBeat = clock_.findSpan(rate_.getBeats()).endBeat;
   const double remainingFrames = (endBeat - clock_.getBeat()) / clock_.getBeatsPerFrame();
   const double increment = (1 - phase_) / remainingFrames;
@@ -74,10 +87,6 @@ Frame Cycle::findStartFrame() const {
 
 double Cycle::getPhaseAt(Frame frame) const {
   return phase_ + static_cast<double>(frame - frame_) * phaseIncrement_;
-}
-
-Envelope Cycle::getEnvelope() const {
-  return {settings_.getEnvelopeShape(), {frame_, phase_, phaseIncrement_, phaseStepCount_}};
 }
 
 double Cycle::getGridPhase() const {

@@ -2,6 +2,7 @@
 
 #include "control/Clock.h"
 #include "control/CycleRate.h"
+#include "control/RecentValues.h"
 
 namespace gatefold {
 
@@ -33,9 +34,17 @@ class Cycle {
   Frame getLastWrapFrame() const { return lastWrapFrame_; }
   Frame getNextWrapFrame() const { return nextWrapFrame_; }
   double getPhaseAt(Frame frame) const;
-  Envelope getEnvelope() const;
+  PhaseRamp getPhaseRamp() const { return {frame_, phase_, phaseIncrement_, phaseStepCount_}; }
 
  private:
+  // A stretch of time with one rate and no wrap.
+  struct CycleRecord {
+    CycleRate rate;
+    Frame wrapFrame = kNoFrame;
+    PhaseRamp ramp;
+  };
+
+  void scheduleWrapOnLine();
   double getGridPhase() const;
 
   const Clock& clock_;
@@ -47,6 +56,7 @@ class Cycle {
   std::uint32_t phaseStepCount_ = 0;
   Frame lastWrapFrame_ = -1;
   Frame nextWrapFrame_ = 0;
+  RecentValues<CycleRecord> recentCycles_;
 };
 
 }  // namespace gatefold

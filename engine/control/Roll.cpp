@@ -16,22 +16,29 @@ ReadHead createHead(Frame frame, Frame position, bool isReversed) {
 void Roll::captureAudio(Frame endFrame) {
   capture_ = RollCapture(clock_, cycle_.getRate(), endFrame);
   head_ = ReadHead();
+  recentHeads_ = {};
   frame_ = clock_.getFrame();
 }
 
 void Roll::advanceHead() {
+  if (recentHeads_.getLatestValue() != head_) recentHeads_.addValue(frame_, head_);
   const Frame exitFrame = findSliceExitFrame();
   frame_ = clock_.getFrame();
   if (frame_ >= exitFrame) head_ = getHeadAfterExit(exitFrame);
 }
 
-void Roll::followCycle(bool isReverseRequested, Frame changeFrame) {
+void Roll::rewindHead(Frame frame) {
+  if (frame < frame_) head_ = recentHeads_.findValue(frame);
+  frame_ = frame;
+}
+
+void Roll::followCycle(bool isReverseRequested) {
   repeat_ = capture_.findRepeat(cycle_.getRate(), cycle_.isQuantized());
   isReverseRequested_ = isReverseRequested;
   const bool isReversed = isReverseRequested && repeat_.getLatestPosition() <= frame_;
   if (isReversed == head_.isReversed()) return;
-  const std::optional<Frame> mirror = repeat_.mirrorPosition(head_.getPosition(changeFrame));
-  head_ = createHead(changeFrame, mirror.value_or(repeat_.getPosition(0, isReversed)), isReversed);
+  const std::optional<Frame> mirror = repeat_.mirrorPosition(head_.getPosition(frame_));
+  head_ = createHead(frame_, mirror.value_or(repeat_.getPosition(0, isReversed)), isReversed);
 }
 
 void Roll::seekRepeat(Frame repeatStartFrame) {

@@ -2,6 +2,7 @@
 
 #include "control/Cycle.h"
 #include "control/Deadline.h"
+#include "control/RecentValues.h"
 #include "control/RollCapture.h"
 #include "dsp/ReadHead.h"
 
@@ -27,11 +28,13 @@ class Roll {
 
   // Holds the audio before `endFrame`. The read point is live until `seekRepeat`.
   void captureAudio(Frame endFrame);
-  // Brings the read point to the current frame. Call it before the cycle advances.
+  // Brings the read point to the current frame. The cycle's next wrap must not be in the past.
   void advanceHead();
-  // Takes the repeat of the cycle's rate. The read point slips on, or, if it turns, is mirrored as
-  // of `changeFrame`.
-  void followCycle(bool isReverseRequested, Frame changeFrame);
+  // Returns to the read point of the recent `frame`. The next two methods then apply as of that
+  // frame, until `advanceHead`.
+  void rewindHead(Frame frame);
+  // Takes the repeat of the cycle's rate. The read point slips on, or is mirrored if it turns.
+  void followCycle(bool isReverseRequested);
   // Moves the read point to where it would be had the repeat begun on `repeatStartFrame`.
   void seekRepeat(Frame repeatStartFrame);
 
@@ -50,6 +53,7 @@ class Roll {
   RollCapture capture_;
   Repeat repeat_;
   ReadHead head_;
+  RecentValues<ReadHead> recentHeads_;
   Frame frame_ = 0;
   bool isReverseRequested_ = false;
 };

@@ -123,12 +123,11 @@ void Sequencer::changeRateAtOnce(CycleRate rate) {
 }
 
 void Sequencer::changeRateFromLine(CycleRate rate, const GridSpan& span) {
-  const Frame actualWrapFrame = cycle_.getLastWrapFrame();
+  const Frame lineFrame = clock_.findFrame(span.startBeat);
   cycle_.setRateFromLine(rate, span);
-  const Frame wrapFrame = cycle_.getLastWrapFrame();
-  if (hasCapture_ && wrapFrame != actualWrapFrame) roll_.seekRepeat(wrapFrame);
-  const bool isWrapOnLine = wrapFrame == clock_.findFrame(span.startBeat);
-  repeatStartFrame_ = isWrapOnLine ? std::optional(wrapFrame) : std::nullopt;
+  if (hasCapture_) roll_.rewindHead(lineFrame);
+  const bool isWrapOnLine = cycle_.getLastWrapFrame() == lineFrame;
+  repeatStartFrame_ = isWrapOnLine ? std::optional(lineFrame) : std::nullopt;
   if (settings_.isOn(ParameterId::retrigger)) cycle_.restartPhase();
 }
 
@@ -152,9 +151,9 @@ void Sequencer::updateRoll(const TimelineEvents& events) {
     return;
   }
   if (!hasCapture_) captureRoll(events);
-  roll_.followCycle(isReverseRequested(soundingPoint_.y),
-                    caughtLineBeat_ ? clock_.findFrame(*caughtLineBeat_) : updateFrame_);
+  roll_.followCycle(isReverseRequested(soundingPoint_.y));
   if (repeatStartFrame_) roll_.seekRepeat(*repeatStartFrame_);
+  roll_.advanceHead();
 }
 
 void Sequencer::captureRoll(const TimelineEvents& events) {
@@ -206,7 +205,7 @@ VoiceTarget Sequencer::getTarget(Deadline& deadline) const {
   target.voiceId = voiceId_;
   target.head = audible.head;
   target.headFadeFrames = audible.fadeFrames;
-  target.envelope = cycle_.getEnvelope();
+  target.envelope = Envelope(settings_.getEnvelopeShape(), cycle_.getPhaseRamp());
   target.depth = soundingPoint_.y * intensity;
   target.depthSlope = soundingPoint_.ySlope * intensity;
   target.mix = settings_.getValue(ParameterId::mix);
