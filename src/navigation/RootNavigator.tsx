@@ -43,6 +43,8 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // On iOS 26 the default would turn a rightward slider drag into swipe-back.
+          fullScreenGestureEnabled: false,
           contentStyle: {backgroundColor: colors.page},
         }}>
         <Stack.Screen name="Performance" component={PerformanceRoute} />

@@ -1,5 +1,5 @@
 import React, {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HzFader} from '../components/faders/HzFader';
 import {InputNotice} from '../components/input/InputNotice';
@@ -20,6 +20,10 @@ import {
   type ControlRowsProps,
 } from './performance/ControlRows';
 import {getPerformanceLayout} from './performance/performanceLayout';
+
+/** A drag that starts this close to a side is Android's Back gesture; the insets omit it. */
+const BACK_GESTURE_WIDTH = Platform.OS === 'android' ? 24 : 0;
+const MIN_CONTENT_WIDTH = 304;
 
 interface PerformanceScreenProps {
   /** False while another screen covers this one. */
@@ -49,12 +53,16 @@ export function PerformanceScreen({
   );
   const gap = layout.isCompact ? space.sm : controlGap;
   const padding = layout.isCompact ? space.sm : pagePadding;
+  const sidePadding = Math.max(
+    padding,
+    Math.min(BACK_GESTURE_WIDTH, (rootSize.width - MIN_CONTENT_WIDTH) / 2),
+  );
   const contentStyle = {
     gap,
     paddingTop: Math.max(padding, insets.top + space.xs),
     paddingBottom: Math.max(padding, insets.bottom + space.xs),
-    paddingLeft: Math.max(padding, insets.left),
-    paddingRight: Math.max(padding, insets.right),
+    paddingLeft: Math.max(sidePadding, insets.left),
+    paddingRight: Math.max(sidePadding, insets.right),
   };
   const controlProps: ControlRowsProps = {
     layout,

@@ -15,10 +15,13 @@ import {useEngineStatus, useSettings} from '../../hooks/useStores';
 import {AppText} from '../../ui/AppText';
 import {LiveText} from './LiveText';
 import {getBeatsUntilBar} from './transportText';
-import type {PadValues} from './usePadValues';
+import type {PadLayerProps, PadValues} from './usePadValues';
 
 /** Long enough that the hint does not reappear between the touches of a performance. */
 const HINT_DELAY_MS = 8000;
+
+/** On a pad smaller than this in both directions, the hint would overlap the readout. */
+const HINT_CLEARANCE = {width: 420, height: 220};
 
 const HINT_TITLES = {roll: 'Hold to roll', gate: 'Hold to gate'} as const;
 
@@ -73,14 +76,14 @@ function RecordCountdown({
   );
 }
 
-interface PadPromptProps {
-  pad: PadValues;
+interface PadPromptProps extends PadLayerProps {
   liveStatus: LiveStatus;
 }
 
 /** The centre of the pad: the count to the bar while Record is armed, or a hint while idle. */
 export function PadPrompt({
   pad,
+  size,
   liveStatus,
 }: PadPromptProps): React.JSX.Element | null {
   const isRecordArmed = useEngineStatus(state => state.isRecordArmed);
@@ -90,7 +93,9 @@ export function PadPrompt({
   if (isRecordArmed) {
     return <RecordCountdown liveStatus={liveStatus} />;
   }
-  return isTransportRunning ? null : <IdleHint pad={pad} />;
+  const isCrowded =
+    size.width < HINT_CLEARANCE.width && size.height < HINT_CLEARANCE.height;
+  return isTransportRunning || isCrowded ? null : <IdleHint pad={pad} />;
 }
 
 const styles = StyleSheet.create({

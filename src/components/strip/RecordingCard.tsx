@@ -16,7 +16,7 @@ import {Touchable} from '../../ui/Touchable';
 import {formatBarCount} from '../recordingText';
 import {RecordingThumbnail} from '../RecordingThumbnail';
 
-export const CARD_SIZE = {width: 148, height: 52, borderRadius: 16} as const;
+export const CARD_SIZE = {width: 156, height: 52, borderRadius: 16} as const;
 
 /** One recording in the strip. A tap starts it, as its MIDI note does. */
 export const RecordingCard = memo(function RecordingCardView({

@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   errorAnchor: {
     position: 'absolute',
     right: 0,
-    width: 240,
+    width: 252,
     alignItems: 'flex-end',
     pointerEvents: 'none',
   },
