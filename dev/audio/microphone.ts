@@ -13,7 +13,7 @@ export async function listMicrophones(): Promise<AudioInputDevice[]> {
     .map(({deviceId, label}) => ({id: deviceId, name: label}));
 }
 
-/** Captures without voice processing. A null or unknown `deviceId` selects the default. */
+/** Captures without voice processing. A null `deviceId` selects the default. */
 export async function openMicrophone(
   context: AudioContext,
   deviceId: string | null,
@@ -21,7 +21,7 @@ export async function openMicrophone(
 ): Promise<CaptureSource> {
   const mediaStream = await navigator.mediaDevices.getUserMedia({
     audio: {
-      deviceId: deviceId ?? undefined,
+      deviceId: deviceId === null ? undefined : {exact: deviceId},
       echoCancellation: false,
       autoGainControl: false,
       noiseSuppression: false,

@@ -67,7 +67,9 @@ async function listSubtree(
   path: string,
 ): Promise<StoredEntry[]> {
   const root = await requireEntry(store, path);
-  return [root, ...(await listDescendants(store, path))];
+  return root.isDirectory
+    ? [root, ...(await listDescendants(store, path))]
+    : [root];
 }
 
 async function makeDirectory(
@@ -131,10 +133,12 @@ async function moveEntry(
   sourcePath: string,
   destinationPath: string,
 ): Promise<void> {
-  const entries = await listSubtree(store, sourcePath);
-  await requireEntry(store, getParentPath(destinationPath));
-  const destination = await findEntry(store, destinationPath);
-  const destinationChildren = await listChildren(store, destinationPath);
+  const [entries, destination, destinationChildren] = await Promise.all([
+    listSubtree(store, sourcePath),
+    findEntry(store, destinationPath),
+    listChildren(store, destinationPath),
+    requireEntry(store, getParentPath(destinationPath)),
+  ]);
   if (destination?.isDirectory === false || destinationChildren.length > 0) {
     throw new Error(`EEXIST: the destination exists, "${destinationPath}"`);
   }

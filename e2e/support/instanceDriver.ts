@@ -43,6 +43,20 @@ export class InstanceDriver extends WindowDriver {
     );
   }
 
+  /** Starts a library recording, and waits until it plays. */
+  async recallRecording(recordingId: string): Promise<void> {
+    await this.page.evaluate(
+      async ({index, id}) => {
+        const {library} = window.gatefold.device.services;
+        const engine = window.gatefold.getEngine(index);
+        engine.loadRecording(await library.readRecording(id));
+        engine.recallRecording(id);
+      },
+      {index: this.index, id: recordingId},
+    );
+    await this.waitForStatus({isPlaying: true, isPlayWaiting: false});
+  }
+
   /** Starts or stops the selected recording, and waits until that takes effect. */
   async setPlaying(isPlaying: boolean): Promise<void> {
     await this.page.evaluate(

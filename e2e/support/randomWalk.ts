@@ -122,14 +122,7 @@ export class RandomWalk {
   private async playNewestRecording(): Promise<RecordingSummary> {
     await this.returnToIdlePad();
     const [recording] = await this.app.listRecordings();
-    await this.page.evaluate(async id => {
-      const {device, getEngine} = window.gatefold;
-      getEngine(0).loadRecording(
-        await device.services.library.readRecording(id),
-      );
-      getEngine(0).recallRecording(id);
-    }, recording.id);
-    await this.app.waitForStatus({isPlaying: true, isPlayWaiting: false});
+    await this.app.recallRecording(recording.id);
     return recording;
   }
 
