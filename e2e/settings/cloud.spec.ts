@@ -39,6 +39,26 @@ test('Connect Google Drive syncs the local recordings', async ({settings}) => {
   await expect(settings.getRow('Sweep')).toContainText('synced');
 });
 
+test('a failed connection says why and offers to connect again', async ({
+  page,
+  settings,
+}) => {
+  await settings.launchScreen([], {needsCloudConsent: true});
+  await page.evaluate(() => {
+    const {consent} = window.gatefold.device.cloudConnection.provider;
+    consent.connectAccount = () =>
+      Promise.reject(new Error('Simulated failure.'));
+  });
+
+  // A background pass can replace the failure, so the attempt is repeated.
+  await expect
+    .poll(async () => {
+      await settings.pressButton('Connect Google Drive');
+      return page.getByTestId('cloud-row').textContent();
+    })
+    .toMatch(/^Can’t sync with Google Drive.*Connect Google Drive$/);
+});
+
 test('Disconnect keeps the recordings and offers to connect again', async ({
   settings,
 }) => {

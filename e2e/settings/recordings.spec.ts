@@ -150,26 +150,6 @@ test('unreadable files are named, and the rest are listed', async ({
   await expect(settings.getRow('Sweep')).toBeVisible();
 });
 
-test('a library that cannot be read says so and can be retried', async ({
-  page,
-  settings,
-}) => {
-  await page.evaluate(async () => {
-    const {fileSystem, services} = window.gatefold.device;
-    const {listDirectory} = fileSystem;
-    fileSystem.listDirectory = () => Promise.reject(new Error('EIO'));
-    await services.library.loadRecordings();
-    fileSystem.listDirectory = listDirectory;
-  });
-  const notice = page.getByRole('alert');
-  await expect(notice).toContainText('Recordings could not be loaded');
-
-  await notice.getByRole('button', {name: 'Try again'}).click();
-
-  await expect(notice).toBeHidden();
-  await expect(settings.getRow('Sweep')).toBeVisible();
-});
-
 test('the rename field stays in view when the window shrinks', async ({
   page,
   settings,

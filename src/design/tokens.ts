@@ -6,7 +6,6 @@ export const accents = {
   gate: '#BF5AF2',
   record: '#FF3B30',
   success: '#34C759',
-  warning: '#FF9F0A',
 } as const;
 
 /** Colours of the surfaces that are dark in both appearances, such as the pad. */
@@ -126,6 +125,7 @@ export type TextVariant =
   | 'title'
   | 'heading'
   | 'body'
+  | 'rowLabel'
   | 'bodyStrong'
   | 'control'
   | 'caption'
@@ -148,6 +148,7 @@ function createTypography(sizeIncrease: number): Typography {
     title: createStyle(fonts.bold, 24, -0.6),
     heading: createStyle(fonts.bold, 17, -0.3),
     body: createStyle(fonts.regular, 15, -0.1),
+    rowLabel: createStyle(fonts.medium, 15, -0.2),
     bodyStrong: createStyle(fonts.semiBold, 15, -0.2),
     control: createStyle(fonts.semiBold, 13, -0.1),
     caption: createStyle(fonts.regular, 12),

@@ -27,7 +27,7 @@ function RowContent({
     <>
       {leading}
       <View style={styles.labels}>
-        <AppText>{label}</AppText>
+        <AppText variant="rowLabel">{label}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {description}

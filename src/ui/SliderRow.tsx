@@ -17,7 +17,7 @@ export function SliderRow({
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.labels}>
-        <AppText>{sliderProps.label}</AppText>
+        <AppText variant="rowLabel">{sliderProps.label}</AppText>
         <AppText color="textSecondary" isTabular>
           {sliderProps.valueText}
         </AppText>

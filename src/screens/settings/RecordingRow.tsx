@@ -71,7 +71,7 @@ function UnmemoizedRecordingRow({
     };
     return (
       <>
-        <View style={styles.summary}>
+        <View style={[styles.summary, styles.projectSummary]}>
           <RecordingOption recording={recording}>
             <Badge text="In this project" tone="info" />
           </RecordingOption>
@@ -141,6 +141,7 @@ export const RecordingRow = memo(UnmemoizedRecordingRow);
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center'},
+  projectSummary: {paddingRight: space.md},
   stackedControls: {
     alignItems: 'center',
     minWidth: 76,
