@@ -11,7 +11,10 @@ import {
 import {createCloudConnection} from './standIns/cloudConnection';
 import type {MemoryCloud} from './standIns/memoryCloud';
 import {createMidiClock, type MidiClock} from './standIns/midiClock';
-import {loadPersistentCloud} from './standIns/persistentCloud';
+import {
+  acquireCloudLock,
+  loadPersistentCloud,
+} from './standIns/persistentCloud';
 
 export interface RunningDevice {
   device: Device;
@@ -65,6 +68,7 @@ export async function startEnvironment(
     'gatefold',
     createCloudConnection(cloud, options.cloud),
   );
+  acquireCloudLock(() => device.cloudConnection.setPreset('offline'));
   const shell = options.isPlugin
     ? await startHostShell(audioSystem, device)
     : await startStandaloneShell(audioSystem, device, {

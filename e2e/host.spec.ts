@@ -1,3 +1,5 @@
+import {AppDriver} from './support/appDriver';
+import {getCycleLengthsMs} from './support/audioAnalysis';
 import {InstanceDriver} from './support/instanceDriver';
 import {createRecording, expect, test} from './support/test';
 import {WORKBENCH_VIEWPORT} from './support/workbenchDriver';
@@ -31,6 +33,12 @@ test('a plugin has no BPM field and no input source', async ({app}) => {
   await expect(app.root.getByLabel(/^(BPM|Tempo|Input: )/)).toHaveCount(0);
 });
 
+test('a plugin counts the host’s bars', async ({app, workbench}) => {
+  await workbench.selectOption('Time signature', '7/8');
+
+  await app.waitForStatus({beatsPerBar: 3.5});
+});
+
 test.describe('a latched 1/8 gate', () => {
   test.beforeEach(async ({app, pad, workbench, audioOutput}) => {
     await workbench.playTestTone();
@@ -43,6 +51,18 @@ test.describe('a latched 1/8 gate', () => {
     await workbench.setSlider('Tempo', 150);
 
     await expect.poll(() => audioOutput.measureCycleMs()).toBeCloseTo(200, -1);
+  });
+
+  test('keeps its rate across the host’s loop', async ({
+    workbench,
+    audioOutput,
+  }) => {
+    await workbench.selectOption('Loop', '1 bar');
+
+    const cycleLengthsMs = getCycleLengthsMs(await audioOutput.captureAudio(3));
+
+    expect(Math.min(...cycleLengthsMs)).toBeCloseTo(250, -1);
+    expect(Math.max(...cycleLengthsMs)).toBeCloseTo(250, -1);
   });
 
   test('runs while the transport is stopped', async ({
@@ -228,4 +248,18 @@ test('host MIDI recalls a recording that was assigned while the window was close
   await midi.sendNoteOn(36, {channel: 10});
 
   await app.waitForStatus({isPlaying: true});
+});
+
+test('a plugin lists a recording that the standalone app saves', async ({
+  context,
+  app,
+}) => {
+  await app.getButton('Settings').click();
+  const standaloneApp = new AppDriver(await context.newPage());
+  await standaloneApp.openPage();
+
+  await standaloneApp.recordTake();
+  await standaloneApp.submitName('From the app');
+
+  await expect(app.getRecordingRow('From the app')).toBeVisible();
 });

@@ -22,3 +22,13 @@ export async function loadPersistentCloud(): Promise<MemoryCloud> {
   });
   return cloud;
 }
+
+/**
+ * Each tab has its own copy of the cloud, with its own revisions, so only the
+ * newest tab may sync the shared library. `onSuperseded` runs when another opens.
+ */
+export function acquireCloudLock(onSuperseded: () => void): void {
+  navigator.locks
+    .request('gatefold-cloud', {steal: true}, () => new Promise(() => {}))
+    .catch(onSuperseded);
+}
