@@ -7,18 +7,15 @@ file(GLOB engine_sources CONFIGURE_DEPENDS
 add_library(gatefold_engine STATIC ${engine_sources} bindings/EngineRegistry.cpp)
 target_include_directories(gatefold_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
 target_compile_features(gatefold_engine PUBLIC cxx_std_20)
-set_target_properties(gatefold_engine PROPERTIES POSITION_INDEPENDENT_CODE ON)
+# One translation unit compiles faster, and lets calls between files be inlined.
+set_target_properties(gatefold_engine PROPERTIES UNITY_BUILD ON UNITY_BUILD_BATCH_SIZE 0)
 
 if(PROJECT_IS_TOP_LEVEL)
   target_compile_options(gatefold_engine PUBLIC -Wall -Wextra)
-  # Parsing these takes most of a clean build's time.
-  set(standard_headers
-    <algorithm> <array> <atomic> <cmath> <functional> <map> <memory> <mutex> <optional> <set> <span>
-    <string> <vector>)
-  target_precompile_headers(gatefold_engine PRIVATE ${standard_headers})
   add_subdirectory(tests)
   add_subdirectory(bench)
 else()
+  set_target_properties(gatefold_engine PROPERTIES POSITION_INDEPENDENT_CODE ON)
   # An unoptimised engine misses audio deadlines, so an app's debug build optimises it too.
   target_compile_options(gatefold_engine PRIVATE -O3)
 endif()

@@ -1,7 +1,14 @@
-import {appendFileSync, existsSync, readFileSync, renameSync} from 'node:fs';
+import {randomUUID} from 'node:crypto';
+import {
+  appendFileSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+} from 'node:fs';
+import path from 'node:path';
 import {hashSources, listModuleSources} from './engineSources';
-import {compileObjects, createTemporaryPath} from './objectCache';
-import {MODULE_PATH} from './paths';
+import {MODULE_PATH, WASM_BUILD_DIRECTORY} from './paths';
 import {runCompiler, WASM_COMPILE_FLAGS, WASM_LINK_FLAGS} from './toolchain';
 
 const CUSTOM_SECTION_ID = 0;
@@ -39,9 +46,20 @@ export async function buildModule(): Promise<void> {
   const sources = listModuleSources();
   // Hashed first, so that an edit made during the build leaves the module stale.
   const hashSection = createHashSection(sources);
-  const objectPaths = await compileObjects(sources);
-  const outputPath = createTemporaryPath('.wasm');
-  await runCompiler([...WASM_LINK_FLAGS, ...objectPaths, '-o', outputPath]);
+  // Written to a unique path and then renamed, so that concurrent builds are safe.
+  const outputPath = path.join(WASM_BUILD_DIRECTORY, `${randomUUID()}.wasm`);
+  mkdirSync(WASM_BUILD_DIRECTORY, {recursive: true});
+  // One translation unit, as in the CMake build, so that calls between files are inlined.
+  const [mainSource, ...includedSources] = sources;
+  await runCompiler([
+    ...WASM_COMPILE_FLAGS,
+    ...WASM_LINK_FLAGS,
+    '-I.',
+    ...includedSources.flatMap(source => ['-include', source]),
+    mainSource,
+    '-o',
+    outputPath,
+  ]);
   appendFileSync(outputPath, hashSection);
   renameSync(outputPath, MODULE_PATH);
 }

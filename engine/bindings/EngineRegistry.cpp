@@ -1,13 +1,14 @@
 #include "bindings/EngineRegistry.h"
 
 #include <map>
-#include <mutex>
+
+#include "control/Mutex.h"
 
 namespace gatefold {
 namespace {
 
 struct Registry {
-  std::mutex mutex;
+  Mutex mutex;
   std::map<int, std::weak_ptr<Engine>> engines;
   int lastInstanceId = 0;
 };

@@ -4,8 +4,8 @@ namespace gatefold {
 namespace {
 
 constexpr double kLevelDecaySeconds = 0.3;
-// A level that decays below this becomes 0, not a denormal.
-constexpr float kMinLevel = 1e-6F;
+// A lower level becomes 0, so that it is never denormal.
+constexpr float kMinInputLevel = 1e-6F;
 
 }  // namespace
 
@@ -98,7 +98,8 @@ void BlockProcessor::renderSegment(int frameCount) {
   const float peak = history_.appendInput(input, frameCount);
   const float decayedLevel =
       inputLevel_ * (1 - levelDecayPerFrame_ * static_cast<float>(frameCount));
-  inputLevel_ = std::max(peak, decayedLevel < kMinLevel ? 0 : decayedLevel);
+  inputLevel_ = std::max(peak, decayedLevel);
+  if (inputLevel_ < kMinInputLevel) inputLevel_ = 0;
 
   ChannelBuffers outputBuffers;
   const ChannelPointers output =
