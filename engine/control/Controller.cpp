@@ -75,14 +75,27 @@ VoiceTarget Controller::updateTarget(Deadline& deadline) {
   recorder_.updateTake(timelineEvents_.hasJumped, deadline);
   timelineEvents_ = {};
   needsUpdate_ = false;
+  isSnapshotOutdated_ = true;
   return sequencer_.getTarget(deadline);
 }
 
-void Controller::fillSnapshot(Snapshot& snapshot) const {
+void Controller::publishState() {
+  recorder_.publishDuration();
+  if (!isSnapshotOutdated_ && !needsUpdate_) return;
+  const Snapshot snapshot = createSnapshot();
+  shared_.snapshots.publishSnapshot(snapshot);
+  // The lock on a MIDI clock is lost without any event. An update on a frame that is not rendered
+  // yet gives a snapshot of that frame, which extrapolation would count twice.
+  isSnapshotOutdated_ =
+      snapshot.status.isMidiClockLocked || sequencer_.getUpdateFrame() == clock_.getFrame();
+}
+
+Snapshot Controller::createSnapshot() const {
+  Snapshot snapshot;
   Status& status = snapshot.status;
-  sequencer_.fillStatus(status);
+  sequencer_.fillStatus(status, snapshot.slopes);
   player_.fillStatus(status);
-  recorder_.publishProgress(status);
+  recorder_.fillStatus(status);
   const double beat = clock_.getLastRenderedBeat();
   const std::optional<PadPoint>& driver = sources_.getDriver();
   status.isLatched = driver && driver->isLatched;
@@ -90,6 +103,8 @@ void Controller::fillSnapshot(Snapshot& snapshot) const {
   status.beatInBar = beat - clock_.getGrid().findBarStart(beat);
   status.beatsPerBar = clock_.getGrid().beatsPerBar;
   status.isMidiClockLocked = transport_.isMidiClockLocked();
+  status.renderedFrameCount = static_cast<double>(clock_.getFrame());
+  snapshot.slopes.beats = clock_.getBeatsPerFrame();
 
   player_.fillState(snapshot.performance);
   const std::optional<PadPoint>& latched = sources_.getLatchedPoint();
@@ -97,6 +112,7 @@ void Controller::fillSnapshot(Snapshot& snapshot) const {
       latched ? std::optional(LatchedPoint{latched->x, latched->y}) : std::nullopt;
   snapshot.elapsedBeats = clock_.toElapsedBeats(beat);
   snapshot.hasEverEngaged = sequencer_.hasEverEngaged();
+  return snapshot;
 }
 
 void Controller::syncSettings() {

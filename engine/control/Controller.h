@@ -35,10 +35,12 @@ class Controller {
   VoiceTarget updateTarget(Deadline& deadline);
 
   Frame getCaptureEndFrame() const { return sequencer_.getCaptureEndFrame(); }
-  // Describes the last rendered frame.
-  void fillSnapshot(Snapshot& snapshot) const;
+  // Call it after each block.
+  void publishState();
 
  private:
+  // Describes the last rendered frame.
+  Snapshot createSnapshot() const;
   void syncSettings();
   void applyRestoredState(const PerformanceState& state);
   void handleTouch(const Touch& touch);
@@ -62,6 +64,7 @@ class Controller {
   std::uint32_t settingsRevision_ = 0;
   bool hasHost_ = false;
   bool needsUpdate_ = true;
+  bool isSnapshotOutdated_ = true;
   TimelineEvents timelineEvents_;
   // A touch-down that the next update will log, unless it is lifted first.
   std::optional<PadPoint> unloggedPress_;

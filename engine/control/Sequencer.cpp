@@ -212,7 +212,7 @@ VoiceTarget Sequencer::getTarget(Deadline& deadline) const {
   return target;
 }
 
-void Sequencer::fillStatus(Status& status) const {
+void Sequencer::fillStatus(Status& status, StatusSlopes& slopes) const {
   // Indexed by PadSource. The app counts automation as MIDI.
   constexpr std::array kSourceIndices = {0, 1, 1, 2};
   const Frame frame = std::max(updateFrame_, clock_.getFrame() - 1);
@@ -227,7 +227,13 @@ void Sequencer::fillStatus(Status& status) const {
   status.phase = isEngaged_ ? cycle_.getPhaseAt(frame) : 0;
   status.divisionIndex = rate.divisionIndex;
   status.hz = rate.isDivision() ? clock_.getBpm() / (60 * rate.getBeats()) : rate.freeHz;
-  status.depth = point.y * settings_.getValue(ParameterId::intensity);
+
+  const double intensity = settings_.getValue(ParameterId::intensity);
+  status.depth = point.y * intensity;
+  slopes.phase = isEngaged_ ? cycle_.getPhaseRamp().increment : 0;
+  slopes.x = followedPoint_.xSlope;
+  slopes.y = followedPoint_.ySlope;
+  slopes.depth = followedPoint_.ySlope * intensity;
 }
 
 }  // namespace gatefold

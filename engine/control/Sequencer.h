@@ -2,7 +2,7 @@
 
 #include "control/PressTracker.h"
 #include "control/Roll.h"
-#include "control/Status.h"
+#include "control/Snapshot.h"
 #include "control/TimelineEvents.h"
 #include "dsp/VoiceTarget.h"
 
@@ -19,6 +19,7 @@ class Sequencer {
   void updateState(const std::optional<PadPoint>& driver, const TimelineEvents& events);
   VoiceTarget getTarget(Deadline& deadline) const;
 
+  Frame getUpdateFrame() const { return updateFrame_; }
   bool isRolling() const { return isEngaged_ && hasCapture_; }
   bool hasEverEngaged() const { return voiceId_ != kDryVoiceId; }
   Frame getCaptureEndFrame() const { return roll_.getCaptureEndFrame(); }
@@ -27,7 +28,7 @@ class Sequencer {
   // The line as of which the last update applied a late press, if it did.
   std::optional<double> getCaughtLineBeat() const { return caughtLineBeat_; }
   // Writes the fields that describe the pad and the sound on the last rendered frame.
-  void fillStatus(Status& status) const;
+  void fillStatus(Status& status, StatusSlopes& slopes) const;
 
  private:
   // An engage or a division change that waits for its line.

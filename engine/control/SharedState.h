@@ -1,23 +1,14 @@
 #pragma once
 
 #include "control/ParameterStore.h"
-#include "control/Status.h"
+#include "control/Snapshot.h"
 #include "control/TouchQueue.h"
-#include "control/TripleBuffer.h"
 #include "midi/MidiLearn.h"
 #include "midi/MidiQueue.h"
 #include "recording/RecordingTable.h"
 #include "recording/TakeBuffer.h"
 
 namespace gatefold {
-
-// What the audio thread publishes after each block.
-struct Snapshot {
-  Status status;
-  PerformanceState performance;
-  double elapsedBeats = 0;
-  bool hasEverEngaged = false;
-};
 
 // Everything that both the audio thread and other threads access. All of it is lock-free.
 struct SharedState {
@@ -31,7 +22,7 @@ struct SharedState {
   PlayerChannel player;
   RecorderChannel recorder;
   GestureLog gestureHistory{kHistorySampleCount};
-  TripleBuffer<Snapshot> snapshots;
+  SnapshotChannel snapshots;
 
   std::atomic<bool> isBypassed = false;
   std::atomic<bool> isInputMuted = false;

@@ -9,10 +9,10 @@ namespace gatefold {
 template <typename Value>
 class TripleBuffer {
  public:
-  // Returns an outdated value, which the writer overwrites whole before `publishValue`.
-  Value& getWriteSlot() { return slots_[writerIndex_]; }
-
-  void publishValue() { writerIndex_ = spare_.exchange(writerIndex_ | kFreshFlag) & kIndexMask; }
+  void writeValue(const Value& value) {
+    slots_[writerIndex_] = value;
+    writerIndex_ = spare_.exchange(writerIndex_ | kFreshFlag) & kIndexMask;
+  }
 
   const Value& readValue() {
     if ((spare_.load() & kFreshFlag) != 0)

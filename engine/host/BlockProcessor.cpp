@@ -58,11 +58,8 @@ void BlockProcessor::applyParameter(std::int64_t frameOffset, ParameterId id, do
 
 void BlockProcessor::endBlock() {
   renderUntil(block_.frameCount);
-  Snapshot& snapshot = shared_.snapshots.getWriteSlot();
-  controller_.fillSnapshot(snapshot);
-  snapshot.status.inputLevel = inputLevel_;
-  snapshot.status.renderedFrameCount = static_cast<double>(getFrame());
-  shared_.snapshots.publishValue();
+  controller_.publishState();
+  shared_.snapshots.publishProgress(getFrame(), inputLevel_);
 }
 
 void BlockProcessor::renderUntil(std::int64_t frameOffset) {

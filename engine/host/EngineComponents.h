@@ -30,7 +30,7 @@ struct Engine::Components {
 
   Snapshot readSnapshot() {
     const std::lock_guard lock(snapshotMutex);
-    return shared.snapshots.readValue();
+    return shared.snapshots.readSnapshot();
   }
 
   // Lock-free.

@@ -48,14 +48,19 @@ void Recorder::logPosition(const std::optional<PadPoint>& point, std::optional<d
   if (isRecording()) take_->log.appendSample(sample);
 }
 
-void Recorder::publishProgress(Status& status) const {
+void Recorder::publishDuration() const {
+  if (isRecording()) take_->durationBeats = getRecordedBeats();
+}
+
+void Recorder::fillStatus(Status& status) const {
   status.isRecording = isRecording();
   status.isRecordArmed = take_ != nullptr && !status.isRecording;
-  status.recordedBeats = 0;
-  if (!status.isRecording) return;
-  status.recordedBeats = std::min<double>(
-      kMaxRecordingBeats, clock_.toElapsedBeats(clock_.getBeat()) - take_->startBeats);
-  take_->durationBeats = status.recordedBeats;
+  status.recordedBeats = status.isRecording ? getRecordedBeats() : 0;
+}
+
+double Recorder::getRecordedBeats() const {
+  return std::min<double>(kMaxRecordingBeats,
+                          clock_.toElapsedBeats(clock_.getBeat()) - take_->startBeats);
 }
 
 GestureSample Recorder::createSample(double beat) const {

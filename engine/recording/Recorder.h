@@ -24,13 +24,15 @@ class Recorder {
   // late press took effect.
   void logPosition(const std::optional<PadPoint>& point, std::optional<double> lineBeat = {});
   bool isTouching() const { return position_.isTouching; }
-  // Writes the take's length so far to `status` and to its buffer. Call it after each block.
-  void publishProgress(Status& status) const;
+  // Lets TakeStore finish the take at its present length. Call it after each block.
+  void publishDuration() const;
+  void fillStatus(Status& status) const;
 
  private:
   GestureSample createSample(double beat) const;
   double getEventBeat() const;
   bool isRecording() const { return take_ != nullptr && take_->hasStarted; }
+  double getRecordedBeats() const;
   void releaseTake();
 
   const Clock& clock_;
