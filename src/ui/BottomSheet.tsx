@@ -63,8 +63,9 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollRef = useRef<ScrollView>(null);
+  // Not animated: a keystroke in a field would cancel the animation.
   const scrollToOffset = useCallback(
-    (y: number) => scrollRef.current?.scrollTo({y}),
+    (y: number) => scrollRef.current?.scrollTo({y, animated: false}),
     [],
   );
 

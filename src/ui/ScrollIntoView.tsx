@@ -12,6 +12,16 @@ import {space} from '../design/tokens';
 
 const RevealContext = createContext<((target: View) => void) | null>(null);
 
+/** Uses `measure`, whose results are comparable while a sheet is moving; `measureInWindow`'s are not. */
+function measureView(
+  view: View | null,
+  onMeasure: (pageY: number, height: number) => void,
+): void {
+  view?.measure((_x, _y, _width, height, _pageX, pageY) =>
+    onMeasure(pageY, height),
+  );
+}
+
 interface ScrollViewportProps {
   /** Must keep its identity, or every `ScrollIntoView` scrolls again. */
   scrollToOffset: (offset: number) => void;
@@ -32,8 +42,8 @@ export function ScrollViewport({
 
   const revealTarget = useCallback(
     (target: View) => {
-      viewportRef.current?.measureInWindow((_viewportLeft, viewportTop) => {
-        target.measureInWindow((_left, top, _width, height) => {
+      measureView(viewportRef.current, viewportTop => {
+        measureView(target, (top, height) => {
           const spaceAbove = top - viewportTop;
           const overflow = spaceAbove + height + space.md - viewportHeight;
           const distance = Math.min(overflow, spaceAbove);
