@@ -1,4 +1,7 @@
-import {buildGesturePath} from '../../src/components/gesturePath';
+import {
+  buildGesturePath,
+  selectTouchDowns,
+} from '../../src/components/gesturePath';
 
 const BOUNDS = {width: 100, height: 50};
 
@@ -21,6 +24,19 @@ test('does not connect the touches on either side of a lift', () => {
   ];
   expect(buildGesturePath(points, BOUNDS)).toBe(
     'M0.0 0.0L0.0 0.0M100.0 0.0L100.0 0.0',
+  );
+});
+
+test('the touch-downs of two drags make two dots', () => {
+  const points = [
+    createPoint(0, 1),
+    createPoint(0.5, 1),
+    createPoint(0.5, 1, false),
+    createPoint(1, 0),
+    createPoint(1, 1),
+  ];
+  expect(buildGesturePath(selectTouchDowns(points), BOUNDS)).toBe(
+    'M0.0 0.0L0.0 0.0M100.0 50.0L100.0 50.0',
   );
 });
 

@@ -1,10 +1,10 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {G, Path} from 'react-native-svg';
 import {useTheme} from '../design/theme';
 import {accents, radius} from '../design/tokens';
 import type {RecordingPoint} from '../types/recording';
-import {buildGesturePath} from './gesturePath';
+import {buildGesturePath, selectTouchDowns} from './gesturePath';
 
 interface RecordingThumbnailProps {
   points: readonly RecordingPoint[];
@@ -19,23 +19,23 @@ export function RecordingThumbnail({
   color = accents.roll,
 }: RecordingThumbnailProps): React.JSX.Element {
   const {colors} = useTheme();
+  const bounds = {width: size, height: size, inset: size / 7};
   return (
     <View
       aria-hidden
       style={[styles.thumbnail, {backgroundColor: colors.capsule}]}>
       <Svg width={size} height={size}>
-        <Path
-          d={buildGesturePath(points, {
-            width: size,
-            height: size,
-            inset: size / 7,
-          })}
+        <G
           fill="none"
           stroke={color}
-          strokeWidth={2}
           strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+          strokeLinejoin="round">
+          <Path d={buildGesturePath(points, bounds)} strokeWidth={2} />
+          <Path
+            d={buildGesturePath(selectTouchDowns(points), bounds)}
+            strokeWidth={6}
+          />
+        </G>
       </Svg>
     </View>
   );

@@ -31,3 +31,12 @@ export function buildGesturePath(
   }
   return commands.join('');
 }
+
+/** Returns the lifts and the first point of each touch, whose path is one dot per touch. */
+export function selectTouchDowns(
+  points: readonly RecordingPoint[],
+): RecordingPoint[] {
+  return points.filter(
+    (point, index) => !point.touching || !points[index - 1]?.touching,
+  );
+}
