@@ -1,6 +1,7 @@
 import React, {useState} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
 import {darkSurface, radius} from '../../design/tokens';
 import type {LiveStatus} from '../../hooks/useLiveStatus';
 import {PadLayers} from './PadLayers';
@@ -16,14 +17,17 @@ interface XyPadProps {
 
 /** The performance surface: x sets the rate and y the depth. */
 export function XyPad({liveStatus, isFocused}: XyPadProps): React.JSX.Element {
-  const [size, setSize] = useState<PadSize>({width: 0, height: 0});
-  const {gesture, touch, applyTouch} = usePadTouch(size, isFocused);
+  const [size, setSize] = useState<PadSize | null>(null);
+  const sharedSize = useSharedValue<PadSize>({width: 0, height: 0});
+  const {gesture, touch, applyTouch} = usePadTouch(sharedSize, isFocused);
   const accessibilityProps = usePadAccessibility(touch, applyTouch);
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     // A screen that another one covers can be laid out with no area.
     if (layout.width > 0) {
-      setSize({width: layout.width, height: layout.height});
+      const {width, height} = layout;
+      setSize({width, height});
+      sharedSize.set({width, height});
     }
   }
 
@@ -37,7 +41,7 @@ export function XyPad({liveStatus, isFocused}: XyPadProps): React.JSX.Element {
           style={styles.pad}
         />
       </GestureDetector>
-      {size.width > 0 && (
+      {size !== null && (
         <PadLayers liveStatus={liveStatus} touch={touch} size={size} />
       )}
     </View>

@@ -7,12 +7,7 @@ import {
   type PanGesture,
   type TouchData,
 } from 'react-native-gesture-handler';
-import {
-  clamp,
-  useDerivedValue,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import {clamp, useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {useServices} from '../../hooks/useStores';
 import type {PadSize, PadTouch} from './padState';
 
@@ -31,13 +26,12 @@ interface PadTouchControl {
  * that land while it is down are ignored, also after it lifts.
  */
 export function usePadTouch(
-  size: PadSize,
+  size: SharedValue<PadSize>,
   isFocused: boolean,
 ): PadTouchControl {
   const {sendTouch} = useServices().engine;
   const touch = useSharedValue<PadTouch>({x: 0.5, y: 0.5, isDown: false});
   const pointerId = useSharedValue(NO_POINTER_ID);
-  const sharedSize = useDerivedValue(() => size);
 
   const applyTouch = useCallback(
     (nextTouch: PadTouch): void => {
@@ -68,7 +62,7 @@ export function usePadTouch(
     function followPointer(event: GestureTouchEvent): void {
       'worklet';
       const pointer = findTrackedPointer(event);
-      const {width, height} = sharedSize.value;
+      const {width, height} = size.value;
       if (pointer !== undefined && width > 0 && height > 0) {
         applyTouch({
           x: clamp(pointer.x / width, 0, 1),
@@ -99,7 +93,7 @@ export function usePadTouch(
           liftTouch();
         }
       });
-  }, [applyTouch, liftTouch, pointerId, sharedSize]);
+  }, [applyTouch, liftTouch, pointerId, size]);
 
   useEffect(() => {
     if (!isFocused) {

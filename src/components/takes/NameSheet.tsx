@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React, {useEffect, useState} from 'react';
 import {useTheme} from '../../design/theme';
 import {useAccentColor} from '../../hooks/useAccentColor';
 import {useRecordings, useTakes} from '../../hooks/useStores';
@@ -12,6 +12,18 @@ import {TextField} from '../../ui/TextField';
 import {formatBarCount} from '../recordingText';
 import {RecordingThumbnail} from '../RecordingThumbnail';
 
+/** The sheet opens under the finger, where the second half of a double tap could hit Discard. */
+const DISCARD_DELAY_MS = 500;
+
+function useIsDiscardEnabled(isVisible: boolean): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(isVisible), DISCARD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible]);
+  return isEnabled;
+}
+
 interface TakeSheetProps {
   entry: PendingTake;
   isVisible: boolean;
@@ -21,6 +33,7 @@ function TakeSheet({entry, isVisible}: TakeSheetProps): React.JSX.Element {
   const {take, draft, errorMessage} = entry;
   const {controlHeight, isExtension} = useTheme();
   const accentColor = useAccentColor();
+  const isDiscardEnabled = useIsDiscardEnabled(isVisible);
   const {saveTake, discardTake, dismissTake} = useTakes(state => state);
   const recordings = useRecordings(state => state.recordings);
   const [nameText, setNameText] = useState(
@@ -55,6 +68,7 @@ function TakeSheet({entry, isVisible}: TakeSheetProps): React.JSX.Element {
         {
           label: 'Discard',
           variant: 'danger',
+          isDisabled: !isDiscardEnabled,
           onPress: () => discardTake(take.takeId),
         },
         {label: 'Save', variant: 'primary', onPress: submitName},
