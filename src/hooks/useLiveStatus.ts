@@ -10,15 +10,15 @@ import {useServices} from './useStores';
 
 /** Longer than the largest host block: 4096 frames last 186 ms at 22.05 kHz. */
 const RENDER_TIMEOUT_MS = 250;
-const TEXT_INTERVAL_MS = 80;
+const SAMPLE_INTERVAL_MS = 80;
 
 /** The engine's status on the UI thread. */
 export interface LiveStatus {
   status: SharedValue<EngineStatus>;
   /** False while no audio is rendered; `status` is then stale. */
   isAudioRunning: SharedValue<boolean>;
-  /** Increments at a rate at which changing digits are still legible. */
-  textTick: SharedValue<number>;
+  /** Paces the updates that cost more than a transform: text and SVG paths. */
+  sampleTick: SharedValue<number>;
 }
 
 /** Reads the engine's snapshot on every display frame while `isActive`, without rendering. */
@@ -27,7 +27,7 @@ export function useLiveStatus(isActive: boolean): LiveStatus {
   const [initialStatus] = useState(() => readStatus());
   const status = useSharedValue(initialStatus);
   const isAudioRunning = useSharedValue(false);
-  const textTick = useSharedValue(0);
+  const sampleTick = useSharedValue(0);
   const lastRenderTimeMs = useSharedValue(-Infinity);
 
   const updateStatus = useCallback(
@@ -40,15 +40,15 @@ export function useLiveStatus(isActive: boolean): LiveStatus {
       status.value = snapshot;
       isAudioRunning.value =
         timestamp - lastRenderTimeMs.value < RENDER_TIMEOUT_MS;
-      textTick.value = Math.floor(timestamp / TEXT_INTERVAL_MS);
+      sampleTick.value = Math.floor(timestamp / SAMPLE_INTERVAL_MS);
     },
-    [isAudioRunning, lastRenderTimeMs, readStatus, status, textTick],
+    [isAudioRunning, lastRenderTimeMs, readStatus, status, sampleTick],
   );
   const frameCallback = useFrameCallback(updateStatus, false);
   useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
 
   return useMemo(
-    () => ({status, isAudioRunning, textTick}),
-    [isAudioRunning, status, textTick],
+    () => ({status, isAudioRunning, sampleTick}),
+    [isAudioRunning, status, sampleTick],
   );
 }

@@ -7,6 +7,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {accents, darkSurface, radius, space} from '../../design/tokens';
 import type {LiveStatus} from '../../hooks/useLiveStatus';
+import {useSampledValue} from '../../hooks/useSampledValue';
+import {useSharedField} from '../../hooks/useSharedField';
 import {PadCaption} from './PadCaption';
 
 const TRACK_WIDTH = 40;
@@ -23,9 +25,14 @@ export function LevelMeter({
   liveStatus,
   height,
 }: LevelMeterProps): React.JSX.Element {
-  const {status} = liveStatus;
+  const {status, sampleTick} = liveStatus;
+  const level = useSampledValue(
+    useSharedField(status, 'inputLevel'),
+    sampleTick,
+    0,
+  );
   const barWidth = useDerivedValue(() => {
-    const levelDb = 20 * Math.log10(status.value.inputLevel);
+    const levelDb = 20 * Math.log10(level.value);
     return Math.round(TRACK_WIDTH * clamp(1 + levelDb / RANGE_DB, 0, 1));
   });
   const isClipping = useDerivedValue(

@@ -48,11 +48,7 @@ export const PadLayers = memo(function PadLayersView({
         <PadCursor pad={pad} size={size} />
         <PadPrompt pad={pad} size={size} liveStatus={liveStatus} />
       </View>
-      <PadReadout
-        pad={pad}
-        textTick={liveStatus.textTick}
-        top={header.readoutTop}
-      />
+      <PadReadout pad={pad} top={header.readoutTop} />
     </>
   );
 });

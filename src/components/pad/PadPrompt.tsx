@@ -20,8 +20,9 @@ import type {PadLayerProps, PadValues} from './usePadValues';
 /** Long enough that the hint does not reappear between the touches of a performance. */
 const HINT_DELAY_MS = 8000;
 
-/** On a pad smaller than this in both directions, the hint would overlap the readout. */
-const HINT_CLEARANCE = {width: 420, height: 220};
+/** Less height would put the hint on the zone labels or, on a narrow pad, on the readout. */
+const HINT_MIN_HEIGHTS = {narrow: 220, wide: 120};
+const WIDE_PAD_WIDTH = 420;
 
 const HINT_TITLES = {roll: 'Hold to roll', gate: 'Hold to gate'} as const;
 
@@ -94,7 +95,8 @@ export function PadPrompt({
     return <RecordCountdown liveStatus={liveStatus} />;
   }
   const isCrowded =
-    size.width < HINT_CLEARANCE.width && size.height < HINT_CLEARANCE.height;
+    size.height <
+    HINT_MIN_HEIGHTS[size.width < WIDE_PAD_WIDTH ? 'narrow' : 'wide'];
   return isTransportRunning || isCrowded ? null : <IdleHint pad={pad} />;
 }
 

@@ -1,14 +1,12 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
-  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
-  useSharedValue,
-  type DerivedValue,
 } from 'react-native-reanimated';
 import {useShallow} from 'zustand/react/shallow';
 import {darkSurface, space} from '../../design/tokens';
+import {useSampledValue} from '../../hooks/useSampledValue';
 import {useSettings} from '../../hooks/useStores';
 import {AppText} from '../../ui/AppText';
 import {LiveText} from './LiveText';
@@ -24,33 +22,24 @@ const IDLE_OPACITY = 0.55;
 
 interface PadReadoutProps {
   pad: PadValues;
-  textTick: DerivedValue<number>;
   top: number;
 }
 
 /** The rate that is sounding, with its cycle length and depth. */
-export function PadReadout({
-  pad,
-  textTick,
-  top,
-}: PadReadoutProps): React.JSX.Element {
-  const {state, isEngaged} = pad;
+export function PadReadout({pad, top}: PadReadoutProps): React.JSX.Element {
+  const {state, isEngaged, sampleTick} = pad;
   const settings = useSettings(useShallow(selectRateSettings));
   const title = useDerivedValue(() =>
     formatReadoutTitle(state.value, settings),
   );
-  const detail = useSharedValue('');
-  useAnimatedReaction(
-    () => textTick.value,
-    () => {
-      detail.value = formatReadoutDetail(state.value);
-    },
+  const detail = useDerivedValue(() => formatReadoutDetail(state.value));
+  const sampledTitle = useSampledValue(title, sampleTick, '');
+  const sampledDetail = useSampledValue(detail, sampleTick, '');
+  const isFreeHz = settings.beatMode === 'freeHz';
+  const shownTitle = useDerivedValue(() =>
+    isFreeHz ? sampledTitle.value : title.value,
   );
-  const accessibleTitle = useAccessibleTitle(
-    title,
-    pad,
-    settings.beatMode === 'freeHz',
-  );
+  const accessibleTitle = useAccessibleTitle(title, pad, isFreeHz);
   const titleStyle = useAnimatedStyle(() => ({
     opacity: isEngaged.value ? 1 : IDLE_OPACITY,
   }));
@@ -58,12 +47,16 @@ export function PadReadout({
   return (
     <View testID="pad-readout" style={[styles.readout, {top}]}>
       <Animated.View style={titleStyle}>
-        <LiveText testID="pad-readout-title" variant="readout" text={title} />
+        <LiveText
+          testID="pad-readout-title"
+          variant="readout"
+          text={shownTitle}
+        />
       </Animated.View>
       <LiveText
         testID="pad-readout-detail"
         variant="caption"
-        text={detail}
+        text={sampledDetail}
         style={styles.detail}
       />
       <AppText style={styles.accessibleTitle}>{accessibleTitle}</AppText>

@@ -4,7 +4,9 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {IDLE_READOUT_TITLE} from './padText';
 import type {PadValues} from './usePadValues';
 
-const DEBOUNCE_MS = 400;
+/** A sweep that crosses zones faster than this renders only its last one. */
+const ZONE_DEBOUNCE_MS = 120;
+const SLIDE_DEBOUNCE_MS = 400;
 
 /**
  * Mirrors `title` into React for screen readers. A Free Hz slide within a zone
@@ -48,9 +50,9 @@ export function useAccessibleTitle(
           ? text !== previous?.text
           : slideZone !== previous?.slideZone
       ) {
-        scheduleOnRN(scheduleUpdate, text, 0);
+        scheduleOnRN(scheduleUpdate, text, ZONE_DEBOUNCE_MS);
       } else if (slideZone !== null && !state.value.isPlayback) {
-        scheduleOnRN(scheduleUpdate, text, DEBOUNCE_MS);
+        scheduleOnRN(scheduleUpdate, text, SLIDE_DEBOUNCE_MS);
       }
     },
   );

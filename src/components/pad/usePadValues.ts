@@ -5,6 +5,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import type {LiveStatus} from '../../hooks/useLiveStatus';
+import {useSampledValue} from '../../hooks/useSampledValue';
 import {useSharedField} from '../../hooks/useSharedField';
 import {getZoneIndex} from '../../services/engine/displayFormulas';
 import {
@@ -23,7 +24,9 @@ export interface PadValues {
   x: DerivedValue<number>;
   y: DerivedValue<number>;
   phase: DerivedValue<number>;
+  /** Updates on `sampleTick`. */
   depth: DerivedValue<number>;
+  sampleTick: DerivedValue<number>;
   isHeld: DerivedValue<boolean>;
   isEngaged: DerivedValue<boolean>;
   isWaiting: DerivedValue<boolean>;
@@ -39,7 +42,7 @@ export interface PadLayerProps {
 }
 
 export function usePadValues(
-  {status, isAudioRunning}: LiveStatus,
+  {status, isAudioRunning, sampleTick}: LiveStatus,
   touch: SharedValue<PadTouch>,
 ): PadValues {
   const state = useDerivedValue(() =>
@@ -52,7 +55,8 @@ export function usePadValues(
     x,
     y: useSharedField(state, 'y'),
     phase: useSharedField(state, 'phase'),
-    depth: useSharedField(state, 'depth'),
+    depth: useSampledValue(useSharedField(state, 'depth'), sampleTick, 0),
+    sampleTick,
     isHeld,
     isEngaged: useSharedField(state, 'isEngaged'),
     isWaiting: useSharedField(state, 'isWaiting'),
