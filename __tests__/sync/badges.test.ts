@@ -119,6 +119,18 @@ describe('the status', () => {
       consent: {connectAccount},
     });
     await device.sync.consent.connectAccount();
-    expect(device.getStatus().failure.code).toBe('refused');
+    expect(device.getStatus()).toMatchObject({
+      failure: {code: 'refused'},
+      isConnected: false,
+    });
   });
+
+  test.each([null, 'offline'])(
+    'is connected once the failure changes from signedOut to %s',
+    async failure => {
+      const device = await world.startDevice({failure: 'signedOut'});
+      await device.setFailure(failure);
+      expect(device.getStatus().isConnected).toBe(true);
+    },
+  );
 });

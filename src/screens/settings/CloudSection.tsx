@@ -1,13 +1,12 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import React, {useState} from 'react';
+import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useTheme} from '../../design/theme';
 import {radius, sizes, tones} from '../../design/tokens';
 import {useServices} from '../../hooks/useStores';
-import type {SyncFailure} from '../../services/sync/syncService';
 import {ButtonRow} from '../../ui/ButtonRow';
 import type {ButtonProps} from '../../ui/Button';
 import {Row} from '../../ui/Row';
@@ -33,32 +32,19 @@ export function CloudSection(): React.JSX.Element {
   );
   const {Icon, tone} = APPEARANCES[kind];
 
-  // A failed attempt to connect replaces the "signedOut" failure until the next pass.
-  const [connectFailure, setConnectFailure] = useState<SyncFailure | null>(
-    null,
-  );
-  const isSignedOut =
-    status.failure !== null &&
-    (status.failure.code === 'signedOut' || status.failure === connectFailure);
-
-  async function connectAccount(): Promise<void> {
-    await consent?.connectAccount();
-    setConnectFailure(sync.state.getState().failure);
-  }
-
   const actions: ButtonProps[] = [];
-  if (kind === 'failed' && !isSignedOut) {
+  if (kind === 'failed' && status.isConnected) {
     actions.push({
       label: 'Try again',
       isDisabled: status.isSyncing,
       onPress: () => sync.requestSync(),
     });
   }
-  if (consent && isSignedOut) {
+  if (consent && !status.isConnected) {
     actions.push({
       label: `Connect ${providerName}`,
       variant: 'primary',
-      onPress: connectAccount,
+      onPress: () => consent.connectAccount(),
     });
   } else if (consent) {
     actions.push({

@@ -54,6 +54,7 @@ export function createSyncService(
   const scheduler = createTaskScheduler(context.clock, runPass);
   const state = createStore<SyncStatus>(() => ({
     isSyncing: false,
+    isConnected: true,
     lastSyncedAt: null,
     failure: null,
     skippedFiles: [],
@@ -90,6 +91,7 @@ export function createSyncService(
     const listing = await store.list();
     const {accountKey} = listing;
     activity.setState({accountKey, isTransferring: true, failure: null});
+    state.setState({isConnected: true});
     const {failure} = state.getState();
     if (failure && isDisconnected(failure)) {
       state.setState({failure: null});
@@ -117,6 +119,9 @@ export function createSyncService(
       publishResult(null, !isComplete);
       return isComplete;
     } catch (error) {
+      if (error instanceof CloudError) {
+        state.setState({isConnected: error.code !== 'signedOut'});
+      }
       publishResult(toSyncFailure(error, provider.name), false);
       return false;
     }

@@ -10,6 +10,8 @@ export interface SyncFailure {
 
 export interface SyncStatus {
   isSyncing: boolean;
+  /** False if the latest cloud request found no account. A failed `consent` call does not change it. */
+  isConnected: boolean;
   /** ISO time of the last complete pass. */
   lastSyncedAt: string | null;
   failure: SyncFailure | null;
