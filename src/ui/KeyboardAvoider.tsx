@@ -1,6 +1,7 @@
 import React from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import {useTheme} from '../design/theme';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 /**
  * Fills its parent, less the part under the keyboard. It is disabled in an
@@ -11,10 +12,14 @@ export function KeyboardAvoider({
   children,
 }: React.PropsWithChildren): React.JSX.Element {
   const {isExtension} = useTheme();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Android's frame for a hidden keyboard would leave the system bars' height as padding.
+  const isKeyboardFrameValid =
+    Platform.OS === 'android' ? isKeyboardVisible : !isExtension;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!isExtension}
+      enabled={isKeyboardFrameValid}
       style={styles.fill}>
       {children}
     </KeyboardAvoidingView>

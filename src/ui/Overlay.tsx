@@ -79,6 +79,8 @@ export function Overlay({
   return (
     <View
       {...keyboardProps}
+      // Fabric would flatten this view, and `onAccessibilityEscape` needs a native one.
+      collapsable={false}
       onAccessibilityEscape={() => onClose()}
       style={[StyleSheet.absoluteFill, !isVisible && styles.exiting]}>
       <Modal

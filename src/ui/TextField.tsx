@@ -1,6 +1,6 @@
-import React, {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
-import type {TextInputProps} from 'react-native';
+import React, {useRef, useState} from 'react';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
+import type {FocusEvent, TextInputProps} from 'react-native';
 import {useTheme} from '../design/theme';
 import {maxFontScales, radius, space} from '../design/tokens';
 import {AppText} from './AppText';
@@ -15,7 +15,6 @@ interface TextFieldProps extends TextInputProps {
   /** Controls before and after the input, on its line. */
   leading?: React.ReactNode;
   trailing?: React.ReactNode;
-  ref?: React.Ref<TextInput>;
 }
 
 /** A text input with its label above it and its error below it. */
@@ -32,6 +31,7 @@ export function TextField({
 }: TextFieldProps): React.JSX.Element {
   const {colors, typography, controlHeight, isDark, isExtension} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const validBorderColor = isFocused ? colors.action : colors.fill;
   const themedStyle = {
     minHeight: controlHeight,
@@ -41,6 +41,16 @@ export function TextField({
     backgroundColor: colors.fill,
     borderColor: error === null ? validBorderColor : colors.danger,
   };
+
+  function handleFocus(event: FocusEvent): void {
+    const {autoFocus, selectTextOnFocus, value = ''} = inputProps;
+    // iOS ignores `selectTextOnFocus` when `autoFocus` sets the focus.
+    if (Platform.OS === 'ios' && autoFocus && selectTextOnFocus) {
+      inputRef.current?.setSelection(0, value.length);
+    }
+    setIsFocused(true);
+    onFocus?.(event);
+  }
 
   return (
     <ScrollIntoView isEnabled={isFocused} style={styles.field}>
@@ -58,6 +68,7 @@ export function TextField({
       <View style={styles.inputLine}>
         {leading}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={error !== null}
           allowFontScaling={!isExtension}
@@ -67,10 +78,7 @@ export function TextField({
           disableFullscreenUI
           returnKeyType="done"
           {...inputProps}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={handleFocus}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

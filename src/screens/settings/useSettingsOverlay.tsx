@@ -1,4 +1,5 @@
 import React, {useCallback, useState} from 'react';
+import {Keyboard} from 'react-native';
 import type {ListedRecording} from '../../stores/recordingList';
 import type {OverlayControl} from '../../ui/Overlay';
 import {CcLearnSheet} from './CcLearnSheet';
@@ -44,10 +45,11 @@ export function useSettingsOverlay(): {
   } | null>(null);
   const [lastClosedId, setLastClosedId] = useState(0);
 
-  const openOverlay = useCallback<OpenOverlay>(
-    request => setOpening(previous => ({id: (previous?.id ?? 0) + 1, request})),
-    [],
-  );
+  const openOverlay = useCallback<OpenOverlay>(request => {
+    // A sheet does not avoid a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    setOpening(previous => ({id: (previous?.id ?? 0) + 1, request}));
+  }, []);
 
   const overlay = opening && (
     <SettingsOverlay
