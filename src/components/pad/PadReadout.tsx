@@ -19,6 +19,8 @@ import {useAccessibleTitle} from './useAccessibleTitle';
 import type {PadValues} from './usePadValues';
 
 const IDLE_OPACITY = 0.55;
+/** Android reads "transparent", whose value is 0, as unset and draws the text. */
+const TRANSPARENT_TEXT_COLOR = 'rgba(255, 255, 255, 0)';
 
 interface PadReadoutProps {
   pad: PadValues;
@@ -73,5 +75,8 @@ const styles = StyleSheet.create({
   },
   detail: {color: darkSurface.textSecondary},
   // Transparent rather than hidden: screen readers skip a view whose opacity is 0.
-  accessibleTitle: {...StyleSheet.absoluteFillObject, color: 'transparent'},
+  accessibleTitle: {
+    ...StyleSheet.absoluteFillObject,
+    color: TRANSPARENT_TEXT_COLOR,
+  },
 });

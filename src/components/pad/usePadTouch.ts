@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useMemo} from 'react';
-import {AppState} from 'react-native';
+import {AppState, Keyboard} from 'react-native';
 import {
   Gesture,
   PointerType,
@@ -8,6 +8,7 @@ import {
   type TouchData,
 } from 'react-native-gesture-handler';
 import {clamp, useSharedValue, type SharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {useServices} from '../../hooks/useStores';
 import type {PadSize, PadTouch} from './padState';
 
@@ -19,6 +20,11 @@ interface PadTouchControl {
   touch: SharedValue<PadTouch>;
   /** Sends a touch to the engine and draws it. Callable from either thread. */
   applyTouch: (touch: PadTouch) => void;
+}
+
+/** A worklet cannot capture `Keyboard`, which is a class instance. */
+function dismissKeyboard(): void {
+  Keyboard.dismiss();
 }
 
 /**
@@ -45,10 +51,10 @@ export function usePadTouch(
   const liftTouch = useCallback((): void => {
     'worklet';
     pointerId.value = NO_POINTER_ID;
-    const {x, y, isDown} = touch.value;
-    if (isDown) {
-      applyTouch({x, y, isDown: false});
-    }
+    // Unconditional: a lift on the JS thread can race with a move on the UI
+    // thread, and leave `touch` lifted while the engine's finger is down.
+    const {x, y} = touch.value;
+    applyTouch({x, y, isDown: false});
   }, [applyTouch, pointerId, touch]);
 
   const gesture = useMemo(() => {
@@ -79,6 +85,7 @@ export function usePadTouch(
         if (isFinger && pointerId.value === NO_POINTER_ID) {
           pointerId.value = event.changedTouches[0].id;
           followPointer(event);
+          scheduleOnRN(dismissKeyboard);
         }
       })
       .onTouchesMove(followPointer)
