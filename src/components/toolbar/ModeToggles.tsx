@@ -13,6 +13,12 @@ const BEAT_MODE_OPTIONS = [
   {value: 'freeHz', label: 'Free Hz'},
 ] as const;
 
+/** Widths before growth. Without one, Yoga measures a group as wide as its whole row. */
+const GROUP_WIDTHS = {
+  compact: {fxMode: 136, beatMode: 108},
+  regular: {fxMode: 180, beatMode: 152},
+};
+
 /** Roll or Trance Gate, and Beat or Free Hz. Both groups grow to fill their row. */
 export function ModeToggles({
   isCompact,
@@ -22,6 +28,7 @@ export function ModeToggles({
   const fxMode = useSettings(state => state.effect.fxMode);
   const beatMode = useSettings(state => state.effect.beatMode);
   const updateEffect = useSettings(state => state.updateEffect);
+  const widths = isCompact ? GROUP_WIDTHS.compact : GROUP_WIDTHS.regular;
   return (
     <>
       <SegmentedPills
@@ -30,7 +37,7 @@ export function ModeToggles({
         value={fxMode}
         onChange={value => updateEffect({fxMode: value})}
         isCompact={isCompact}
-        style={styles.group}
+        style={[styles.group, {width: widths.fxMode}]}
       />
       <SegmentedPills
         label="Timing"
@@ -38,7 +45,7 @@ export function ModeToggles({
         value={beatMode}
         onChange={value => updateEffect({beatMode: value})}
         isCompact={isCompact}
-        style={styles.group}
+        style={[styles.group, {width: widths.beatMode}]}
       />
     </>
   );

@@ -5,7 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import React from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useTheme} from '../../design/theme';
-import {accents, radius} from '../../design/tokens';
+import {accents, radius, sizes} from '../../design/tokens';
 import {
   useEngineStatus,
   useRecordings,
@@ -99,5 +99,10 @@ export function TransportCapsule({
 }
 
 const styles = StyleSheet.create({
-  capsule: {flexDirection: 'row', borderRadius: radius.pill},
+  capsule: {
+    flexDirection: 'row',
+    // Without a width, Yoga lets the growing buttons stretch the capsule across its row.
+    width: 3 * sizes.touchTarget,
+    borderRadius: radius.pill,
+  },
 });

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   topRow: {zIndex: 1},
   title: {flexGrow: 6, flexShrink: 1, flexBasis: 140},
   labelledTransport: {width: 340, height: 52},
-  fullWidthTransport: {flex: 1},
+  fullWidthTransport: {width: '100%'},
 });
