@@ -1,5 +1,5 @@
 import React, {useState} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HzFader} from '../components/faders/HzFader';
 import {InputNotice} from '../components/input/InputNotice';
@@ -25,6 +25,8 @@ import {getPerformanceLayout} from './performance/performanceLayout';
 const BACK_GESTURE_WIDTH = Platform.OS === 'android' ? 24 : 0;
 const MIN_CONTENT_WIDTH = 304;
 
+type SheetName = 'tempo' | 'input';
+
 interface PerformanceScreenProps {
   /** False while another screen covers this one. */
   isFocused: boolean;
@@ -42,7 +44,7 @@ export function PerformanceScreen({
   const isStandalone = useServices().standalone !== null;
   const isFreeHz = useSettings(state => state.effect.beatMode === 'freeHz');
   const liveStatus = useLiveStatus(isFocused);
-  const [openSheet, setOpenSheet] = useState<'tempo' | 'input' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
 
   const layout = getPerformanceLayout(
     {
@@ -68,10 +70,20 @@ export function PerformanceScreen({
     layout,
     gap,
     isStandalone,
-    onOpenSettings,
-    onOpenTempo: () => setOpenSheet('tempo'),
-    onOpenInput: () => setOpenSheet('input'),
+    onOpenSettings: showSettings,
+    onOpenTempo: () => showSheet('tempo'),
+    onOpenInput: () => showSheet('input'),
   };
+
+  function showSettings(): void {
+    Keyboard.dismiss();
+    onOpenSettings();
+  }
+
+  function showSheet(sheetName: SheetName): void {
+    Keyboard.dismiss();
+    setOpenSheet(sheetName);
+  }
 
   function closeSheet(): void {
     setOpenSheet(null);

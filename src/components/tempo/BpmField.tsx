@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import React, {useEffect, useState} from 'react';
-import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
+import {Keyboard, Platform, StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from '../../design/theme';
 import {maxFontScales, radius, shadows, space} from '../../design/tokens';
 import {useEngineStatus, useSettings} from '../../hooks/useStores';
@@ -36,6 +36,18 @@ export function BpmField({
     return () => clearTimeout(timer);
   }, [hasError]);
 
+  // Android's Back hides the keyboard without the blur that applies `draftText`.
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener(
+      'keyboardDidHide',
+      Keyboard.dismiss,
+    );
+    return () => subscription.remove();
+  }, [isFocused]);
+
   function handleChangeText(text: string): void {
     setDraftText(text);
     setHasError(false);
@@ -52,11 +64,6 @@ export function BpmField({
     }
     setHasError(bpm === null);
     setDraftText(null);
-  }
-
-  function openTempoSheet(): void {
-    Keyboard.dismiss();
-    onOpenTempo();
   }
 
   const {fontFamily, fontSize} = typography.bodyStrong;
@@ -97,7 +104,7 @@ export function BpmField({
       <Touchable
         label="Tempo"
         hint="Tap tempo, downbeat, nudge and MIDI clock."
-        onPress={openTempoSheet}
+        onPress={onOpenTempo}
         style={styles.unit}>
         <AppText variant="control" color="textSecondary">
           BPM
