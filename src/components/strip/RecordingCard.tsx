@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: 4.5,
     borderWidth: 1.5,
+    // Explicit, because Android keeps the dashes when `borderStyle` is removed.
+    borderStyle: 'solid',
   },
   waitingCard: {borderStyle: 'dashed'},
   labels: {flex: 1},
