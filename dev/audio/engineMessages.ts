@@ -1,3 +1,4 @@
+import type {SendTouch} from '../../src/services/engine/effectEngine';
 import type {MidiNoteEvent} from '../../src/services/midiInput';
 import type {EngineStatus} from '../../src/types/engineStatus';
 import type {WorkletEngine} from './workletEngine';
@@ -16,6 +17,9 @@ export interface EngineCall {
   method: EngineMethod;
   args: unknown[];
 }
+
+/** A touch gets no answer, since each message costs the main thread part of a frame. */
+export type EngineRequest = EngineCall | Parameters<SendTouch> | 'stop';
 
 /** Sent by the processor. */
 export type EngineMessage =

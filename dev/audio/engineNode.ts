@@ -9,6 +9,7 @@ import {
   type EngineMessage,
   type EngineMethod,
   type EngineProcessorOptions,
+  type EngineRequest,
 } from './engineMessages';
 import processorUrl from './engineProcessor?worker&url';
 import type {WorkletEngine} from './workletEngine';
@@ -45,6 +46,10 @@ export class EngineNode extends AudioWorkletNode {
     return new Promise((resolve, reject) => {
       this.pendingCalls.push({resolve, reject});
     });
+  }
+
+  sendTouch(x: number, y: number, isDown: boolean): void {
+    this.port.postMessage([x, y, isDown] satisfies EngineRequest);
   }
 
   /** Returns the latest snapshot that the processor posted. */

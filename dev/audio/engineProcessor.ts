@@ -4,12 +4,13 @@ import {
   ENGINE_PROCESSOR_NAME,
   type EngineCall,
   type EngineMessage,
+  type EngineRequest,
   type EngineProcessorOptions,
 } from './engineMessages';
 import {WorkletEngine} from './workletEngine';
 
-/** About two snapshots per frame of a 60 Hz display. */
-const STATUS_INTERVAL_SECONDS = 0.008;
+/** Rounded up to whole render quanta, this is just under one frame of a 60 Hz display. */
+const STATUS_INTERVAL_SECONDS = 0.014;
 
 class EngineProcessor extends AudioWorkletProcessor {
   private readonly engine: WorkletEngine;
@@ -25,9 +26,11 @@ class EngineProcessor extends AudioWorkletProcessor {
     if (!this.engine.prepare(sampleRate, CHANNEL_COUNT)) {
       throw new RangeError(`The engine refused sampleRate ${sampleRate}.`);
     }
-    this.port.onmessage = ({data}: MessageEvent<EngineCall | 'stop'>): void => {
+    this.port.onmessage = ({data}: MessageEvent<EngineRequest>): void => {
       if (data === 'stop') {
         this.isActive = false;
+      } else if (Array.isArray(data)) {
+        this.engine.sendTouch(...data);
       } else {
         this.postMessage(this.executeCall(data));
       }

@@ -16,7 +16,7 @@ export function createWorkletBinding(node: EngineNode): EngineBinding {
   }
 
   return {
-    sendTouch: bindMethod('sendTouch'),
+    sendTouch: (x, y, isDown) => node.sendTouch(x, y, isDown),
     readStatus: () => node.getStatus(),
     setParameter: bindMethod('setParameter'),
     readParameters: bindMethod('readParameters'),
