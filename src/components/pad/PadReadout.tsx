@@ -6,21 +6,17 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useShallow} from 'zustand/react/shallow';
 import {darkSurface, space} from '../../design/tokens';
-import {useSampledValue} from '../../hooks/useSampledValue';
 import {useSettings} from '../../hooks/useStores';
-import {AppText} from '../../ui/AppText';
+import {AccessibleTitle} from './AccessibleTitle';
 import {LiveText} from './LiveText';
 import {
   formatReadoutDetail,
   formatReadoutTitle,
   selectRateSettings,
 } from './padText';
-import {useAccessibleTitle} from './useAccessibleTitle';
 import type {PadValues} from './usePadValues';
 
 const IDLE_OPACITY = 0.55;
-/** Android reads "transparent", whose value is 0, as unset and draws the text. */
-const TRANSPARENT_TEXT_COLOR = 'rgba(255, 255, 255, 0)';
 
 interface PadReadoutProps {
   pad: PadValues;
@@ -29,19 +25,15 @@ interface PadReadoutProps {
 
 /** The rate that is sounding, with its cycle length and depth. */
 export function PadReadout({pad, top}: PadReadoutProps): React.JSX.Element {
-  const {state, isEngaged, sampleTick} = pad;
+  const {state, isEngaged, sampledState} = pad;
   const settings = useSettings(useShallow(selectRateSettings));
-  const title = useDerivedValue(() =>
-    formatReadoutTitle(state.value, settings),
-  );
-  const detail = useDerivedValue(() => formatReadoutDetail(state.value));
-  const sampledTitle = useSampledValue(title, sampleTick, '');
-  const sampledDetail = useSampledValue(detail, sampleTick, '');
   const isFreeHz = settings.beatMode === 'freeHz';
-  const shownTitle = useDerivedValue(() =>
-    isFreeHz ? sampledTitle.value : title.value,
+  // A division shows at once. Numbers change continuously, so they are sampled.
+  const titleState = isFreeHz ? sampledState : state;
+  const title = useDerivedValue(() =>
+    formatReadoutTitle(titleState.value, settings),
   );
-  const accessibleTitle = useAccessibleTitle(title, pad, isFreeHz);
+  const detail = useDerivedValue(() => formatReadoutDetail(sampledState.value));
   const titleStyle = useAnimatedStyle(() => ({
     opacity: isEngaged.value ? 1 : IDLE_OPACITY,
   }));
@@ -49,19 +41,15 @@ export function PadReadout({pad, top}: PadReadoutProps): React.JSX.Element {
   return (
     <View testID="pad-readout" style={[styles.readout, {top}]}>
       <Animated.View style={titleStyle}>
-        <LiveText
-          testID="pad-readout-title"
-          variant="readout"
-          text={shownTitle}
-        />
+        <LiveText testID="pad-readout-title" variant="readout" text={title} />
       </Animated.View>
       <LiveText
         testID="pad-readout-detail"
         variant="caption"
-        text={sampledDetail}
+        text={detail}
         style={styles.detail}
       />
-      <AppText style={styles.accessibleTitle}>{accessibleTitle}</AppText>
+      <AccessibleTitle title={title} state={titleState} isFreeHz={isFreeHz} />
     </View>
   );
 }
@@ -74,9 +62,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   detail: {color: darkSurface.textSecondary},
-  // Transparent rather than hidden: screen readers skip a view whose opacity is 0.
-  accessibleTitle: {
-    ...StyleSheet.absoluteFillObject,
-    color: TRANSPARENT_TEXT_COLOR,
-  },
 });

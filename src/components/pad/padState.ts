@@ -33,6 +33,22 @@ export interface PadState
   isAudioRunning: boolean;
 }
 
+export const IDLE_PAD_STATE: PadState = {
+  x: 0.5,
+  y: 0.5,
+  isHeld: false,
+  isEngaged: false,
+  isWaiting: false,
+  isLatched: false,
+  isReversed: false,
+  isPlayback: false,
+  isAudioRunning: false,
+  phase: 0,
+  divisionIndex: 0,
+  hz: 1,
+  depth: 0,
+};
+
 /** The local touch takes precedence over `status`, which lags it and is stale without audio. */
 export function getPadState(
   status: EngineStatus,

@@ -10,6 +10,7 @@ import {useSharedField} from '../../hooks/useSharedField';
 import {getZoneIndex} from '../../services/engine/displayFormulas';
 import {
   getPadState,
+  IDLE_PAD_STATE,
   type PadSize,
   type PadState,
   type PadTouch,
@@ -21,12 +22,13 @@ const RELEASE_FADE_MS = 160;
 export interface PadValues {
   /** Changes on every frame; prefer the single fields. */
   state: DerivedValue<PadState>;
+  /** `state` at a lower rate, for what costs a layout pass to draw. */
+  sampledState: DerivedValue<PadState>;
   x: DerivedValue<number>;
   y: DerivedValue<number>;
   phase: DerivedValue<number>;
-  /** Updates on `sampleTick`. */
+  /** From `sampledState`. */
   depth: DerivedValue<number>;
-  sampleTick: DerivedValue<number>;
   isHeld: DerivedValue<boolean>;
   isEngaged: DerivedValue<boolean>;
   isWaiting: DerivedValue<boolean>;
@@ -48,15 +50,16 @@ export function usePadValues(
   const state = useDerivedValue(() =>
     getPadState(status.value, isAudioRunning.value, touch.value),
   );
+  const sampledState = useSampledValue(state, sampleTick, IDLE_PAD_STATE);
   const x = useSharedField(state, 'x');
   const isHeld = useSharedField(state, 'isHeld');
   return {
     state,
+    sampledState,
     x,
     y: useSharedField(state, 'y'),
     phase: useSharedField(state, 'phase'),
-    depth: useSampledValue(useSharedField(state, 'depth'), sampleTick, 0),
-    sampleTick,
+    depth: useSharedField(sampledState, 'depth'),
     isHeld,
     isEngaged: useSharedField(state, 'isEngaged'),
     isWaiting: useSharedField(state, 'isWaiting'),
