@@ -22,7 +22,8 @@ RollCapture::RollCapture(const Clock& clock, CycleRate rate, Frame endFrame)
       endBeat_(clock.getBeatAt(endFrame)),
       grid_(clock.getGrid()),
       framesPerBeat_(clock.getFramesPerBeat()),
-      sampleRate_(clock.getSampleRate()) {}
+      sampleRate_(clock.getSampleRate()),
+      firstSliceFrames_(getRepeatFrames(rate)) {}
 
 Frame RollCapture::getStartFrame() const {
   constexpr double kHeldSeconds = 2;
@@ -31,7 +32,7 @@ Frame RollCapture::getStartFrame() const {
 
 Repeat RollCapture::findRepeat(CycleRate rate, bool isQuantized) const {
   const Frame frameCount = getRepeatFrames(rate);
-  const Frame firstSliceStart = endFrame_ - getRepeatFrames(firstRate_);
+  const Frame firstSliceStart = endFrame_ - firstSliceFrames_;
   const Frame sliceStart = endFrame_ - frameCount;
   // A triplet slice starts off the straight grid, so its start would put the music off the beat.
   const bool isLeavingTriplet =

@@ -45,6 +45,7 @@ class RollCapture {
   Grid grid_;
   double framesPerBeat_ = 1;
   double sampleRate_ = 1;
+  Frame firstSliceFrames_ = 1;
 };
 
 }  // namespace gatefold

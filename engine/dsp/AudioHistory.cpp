@@ -20,8 +20,11 @@ constexpr auto kMaxMagnitudeBits = std::bit_cast<std::uint32_t>(1e30F);
 FloatVector copySanitizedVector(const float* input, float* output) {
   const auto bits = reinterpret_cast<BitsVector>(loadVector(input));
   const BitsVector magnitudeBits = bits & 0x7FFFFFFF;
-  // Magnitudes order as their bits do, and the subtraction wraps those under the minimum.
-  const auto isValid = magnitudeBits - kMinMagnitudeBits < kMaxMagnitudeBits - kMinMagnitudeBits;
+  // Magnitudes order as their bits do. Shifting the valid range to the top of the signed integers
+  // wraps everything above it, so that one comparison tests both bounds.
+  constexpr std::uint32_t kShift = 0x7FFFFFFF - kMaxMagnitudeBits;
+  const auto isValid = reinterpret_cast<IntVector>(magnitudeBits + kShift) >
+                       static_cast<std::int32_t>(kMinMagnitudeBits + kShift);
   storeVector(output, reinterpret_cast<FloatVector>(bits & reinterpret_cast<BitsVector>(isValid)));
   return reinterpret_cast<FloatVector>(magnitudeBits);
 }

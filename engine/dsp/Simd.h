@@ -9,6 +9,7 @@ namespace gatefold {
 
 // GCC and Clang compile these types to NEON, SSE and WebAssembly SIMD.
 using FloatVector = float __attribute__((vector_size(16)));
+using IntVector = std::int32_t __attribute__((vector_size(16)));
 using BitsVector = std::uint32_t __attribute__((vector_size(16)));
 
 inline constexpr int kLaneCount = 4;
