@@ -1,6 +1,7 @@
 import {createMemoryFileSystem} from '../../dev/standIns/memoryFileSystem';
 import {waitUntil} from '../support/waitUntil';
 import {createDevice, createInstance, openWindow} from './support/harness';
+import {createStandaloneServices} from './support/scriptedAudioInput';
 
 let device;
 let instance;
@@ -66,6 +67,19 @@ test('closing the window during the draft write keeps the take', async () => {
   instance.recordTake(4);
   window.status.getState().pollStatus();
   window.closeWindow();
+  await waitUntil(() => expect(device.getNames()).toEqual(['Recording 1']));
+});
+
+test('closing the standalone app during a take keeps the take', async () => {
+  window.closeWindow();
+  window = await openWindow(device, instance, {
+    standalone: createStandaloneServices(),
+  });
+  instance.engine.setRecording(true);
+  instance.renderBeats(4);
+
+  window.closeWindow();
+
   await waitUntil(() => expect(device.getNames()).toEqual(['Recording 1']));
 });
 

@@ -94,6 +94,11 @@ export function createAppStores(
       clearInterval(pollTimer);
       subscriptions.forEach(unsubscribe => unsubscribe?.());
       settingsSaver.flushChange();
+      // The standalone app has no host state to keep a take after its process ends.
+      if (standalone !== null) {
+        engine.setRecording(false);
+        takes.getState().collectTakes();
+      }
       takes.getState().publishAllTakes();
     };
   }
