@@ -15,7 +15,7 @@ function listCppFiles(): string[] {
 }
 
 /** Returns the engine's translation units, without any binding. */
-export function listCoreSources(): string[] {
+function listCoreSources(): string[] {
   return listCppFiles().filter(file => !NON_CORE_PATH_PATTERN.test(file));
 }
 

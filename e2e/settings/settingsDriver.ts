@@ -5,7 +5,7 @@ import {FilesDriver} from '../support/filesDriver';
 import {test as baseTest, expect} from '../support/test';
 
 /** The Settings screen of the page's first window. */
-export class SettingsDriver {
+class SettingsDriver {
   private readonly page: Page;
   private readonly app: AppDriver;
 

@@ -29,11 +29,6 @@ double snapToLine(double beats) {
   return std::abs(beats - lineBeats) < kElapsedBeatsTolerance ? lineBeats : beats;
 }
 
-bool isSameState(const GestureSample& left, const GestureSample& right) {
-  if (left.isTouching != right.isTouching) return false;
-  return !left.isTouching || (left.x == right.x && left.y == right.y);
-}
-
 // A lift and a touch-down on one beat are both kept: they are a new engage, or a tap.
 bool isSupersededBy(const GestureSample& previous, const GestureSample& current) {
   return current.beats == previous.beats &&

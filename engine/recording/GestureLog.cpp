@@ -12,16 +12,12 @@ bool isPlainMove(const GestureSample& from, const GestureSample& to) {
   return from.isTouching && to.isTouching && !isEdgeCrossed(from.x, from.y, to.x, to.y);
 }
 
-bool isUnchanged(const GestureSample& from, const GestureSample& to) {
-  return from.isTouching == to.isTouching && (!to.isTouching || (from.x == to.x && from.y == to.y));
-}
-
 }  // namespace
 
 void GestureLog::appendSample(GestureSample sample) {
   const std::size_t count = sampleCount_.load();
   if (count > 0) {
-    if (isUnchanged(latest_, sample)) return;
+    if (isSameState(latest_, sample)) return;
     sample.beats = std::max(sample.beats, latest_.beats);
     sample.seconds = std::max(sample.seconds, latest_.seconds);
     sampleBudget_ += (sample.seconds - latest_.seconds) * kMaxSamplesPerSecond;

@@ -73,4 +73,10 @@ struct GestureSample {
   bool isTouching = false;
 };
 
+// The position of a lifted sample does not matter.
+constexpr bool isSameState(const GestureSample& left, const GestureSample& right) {
+  if (left.isTouching != right.isTouching) return false;
+  return !left.isTouching || (left.x == right.x && left.y == right.y);
+}
+
 }  // namespace gatefold

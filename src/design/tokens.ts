@@ -110,7 +110,7 @@ export const shadows = {
  * Each family is one file in src/assets/fonts. Android finds it by file name
  * and iOS by PostScript name, so no style sets `fontWeight`.
  */
-export const fonts = {
+const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',

@@ -3,7 +3,7 @@ import type {SettingsStorage} from '../services/settingsStorage';
 import {parseJson} from './jsonText';
 import {parseStoredSettings} from './settingsSchema';
 
-export const SETTINGS_KEY = 'gatefold.settings';
+const SETTINGS_KEY = 'gatefold.settings';
 const SETTINGS_VERSION = 1;
 
 /** The subset of async-storage that holds the settings. */

@@ -28,7 +28,7 @@ const objectSchema: v.GenericSchema<
   Record<string, unknown>
 > = v.fallback(v.record(v.string(), v.unknown()), {});
 
-export const ccMappingSchema = v.object({
+const ccMappingSchema = v.object({
   controller: createIntegerSchema({min: 0, max: 119}),
   channel: midiChannelSchema,
 });
